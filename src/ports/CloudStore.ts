@@ -1,0 +1,3 @@
+export interface CloudStore {
+  readServerTime(uid: string): Promise<number>;
+}

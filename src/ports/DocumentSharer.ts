@@ -1,0 +1,3 @@
+export interface DocumentSharer {
+  sharePdf(fileName: string, html: string): Promise<void>;
+}

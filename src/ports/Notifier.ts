@@ -1,0 +1,4 @@
+export interface Notifier {
+  schedule(timeHHmm: string): Promise<void>;
+  cancel(): Promise<void>;
+}
