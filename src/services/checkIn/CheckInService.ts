@@ -1,0 +1,5 @@
+import type { UserContext } from '../userContext';
+
+export class CheckInService {
+  constructor(readonly context: UserContext) {}
+}

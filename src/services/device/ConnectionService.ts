@@ -1,0 +1,161 @@
+import type { ConnectionState } from '../../domain/deviceState';
+import { ListenerSet } from '../../ports/subscription';
+import type { Device } from '../../schemas/device';
+import type { BluetoothState, DeviceStatus } from '../../schemas/deviceProtocol';
+import { selectIsConnected } from '../../stores/deviceStore';
+import { runInBackground } from '../backgroundTask';
+import { connectBySerial } from './connectBySerial';
+import type { DeviceContext } from './deviceContext';
+import { getBluetoothIdValue } from './deviceValues';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+/** A stored Bluetooth id can become invalid, so every third attempt also scans. */
+const ATTEMPTS_PER_SCAN = 3;
+
+/** Keeps the paired unit connected. */
+export class ConnectionService {
+  /** Fires once the serial is verified and a first status has arrived. */
+  readonly connectListeners = new ListenerSet();
+  readonly linkLossListeners = new ListenerSet();
+  /** Statuses of the paired unit only. */
+  readonly statusListeners = new ListenerSet<DeviceStatus>();
+
+  private currentAttempt: symbol | null = null;
+  private failedAttemptCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private isSerialVerified = false;
+  private isDisposed = false;
+
+  constructor(private readonly context: DeviceContext) {}
+
+  /** Starts an attempt at once and resets the backoff, unless the unit is connected. */
+  connectNow(): void {
+    this.failedAttemptCount = 0;
+    this.startAttempt();
+  }
+
+  /** Shows the system's Bluetooth prompt if it can still be shown, then connects. */
+  async requestPermission(): Promise<BluetoothState> {
+    const bluetoothState = await this.context.deviceLink.requestPermission();
+    this.handleBluetoothState(bluetoothState);
+    return bluetoothState;
+  }
+
+  handleStatus(status: DeviceStatus): void {
+    if (this.isSerialVerified) this.statusListeners.emit(status);
+  }
+
+  handleBluetoothState(bluetoothState: BluetoothState): void {
+    if (bluetoothState !== 'ready') {
+      this.setDisconnected(bluetoothState);
+    } else if (!selectIsConnected(this.context.store.getState())) {
+      this.context.store.setState({ connection: 'connecting' });
+      this.connectNow();
+    }
+  }
+
+  handleLinkLoss(): void {
+    if (this.isSerialVerified) this.setDisconnected('outOfRange');
+  }
+
+  async handleUnitChange(): Promise<void> {
+    this.cancelConnection();
+    await this.context.deviceLink.disconnect();
+    this.connectNow();
+  }
+
+  /** A link that does not answer counts as lost, so that no stale status is shown as live. */
+  async refreshStatus(): Promise<void> {
+    const { commandQueue, store } = this.context;
+    const previousStatus = store.getState().status;
+    const outcome = await commandQueue.runRequest((link) => link.requestStatus());
+    if (outcome?.kind === 'unconfirmed' && store.getState().status === previousStatus) {
+      this.handleLinkLoss();
+    }
+  }
+
+  async dispose(): Promise<void> {
+    this.isDisposed = true;
+    this.cancelConnection();
+    this.context.store.setState({ connection: 'outOfRange' });
+    await this.context.deviceLink.disconnect();
+  }
+
+  private startAttempt(): void {
+    const state = this.context.store.getState();
+    if (!state.paired || selectIsConnected(state) || this.currentAttempt || this.isDisposed) return;
+    clearTimeout(this.retryTimer);
+    runInBackground(this.context, 'device.connect', this.runAttempt(state.paired.device));
+  }
+
+  private async runAttempt(device: Device): Promise<void> {
+    const attempt = Symbol('connection attempt');
+    this.currentAttempt = attempt;
+    const isCancelled = (): boolean => this.currentAttempt !== attempt;
+    let connection: ConnectionState = 'outOfRange';
+    try {
+      const bluetoothState = await this.context.deviceLink.getBluetoothState();
+      if (bluetoothState !== 'ready') connection = bluetoothState;
+      else if (await this.connectToUnit(device, isCancelled)) connection = 'connected';
+    } finally {
+      if (!isCancelled()) this.finishAttempt(connection);
+    }
+  }
+
+  private async connectToUnit(device: Device, isCancelled: () => boolean): Promise<boolean> {
+    const { deviceLink, localValues } = this.context;
+    const bluetoothIdValue = getBluetoothIdValue(device.id);
+    const knownBluetoothId = await localValues.readValue(bluetoothIdValue);
+    const bluetoothId = await connectBySerial(deviceLink, {
+      serial: device.serial,
+      knownBluetoothId,
+      isScanAllowed:
+        knownBluetoothId === null || (this.failedAttemptCount + 1) % ATTEMPTS_PER_SCAN === 0,
+      isCancelled,
+    });
+    if (bluetoothId === null || isCancelled()) return false;
+    if (bluetoothId !== knownBluetoothId) {
+      runInBackground(
+        this.context,
+        'device.saveBluetoothId',
+        localValues.writeValue(bluetoothIdValue, bluetoothId),
+      );
+    }
+    this.isSerialVerified = true;
+    return (await deviceLink.requestStatus()).kind === 'confirmed';
+  }
+
+  private finishAttempt(connection: ConnectionState): void {
+    if (connection !== 'connected') {
+      this.failedAttemptCount += 1;
+      this.setDisconnected(connection);
+      return;
+    }
+    this.currentAttempt = null;
+    this.failedAttemptCount = 0;
+    this.context.store.setState({ connection });
+    this.connectListeners.emit();
+  }
+
+  private setDisconnected(connection: ConnectionState): void {
+    const wasLinked = this.isSerialVerified;
+    this.cancelConnection();
+    this.context.store.setState({ connection });
+    if (wasLinked) this.linkLossListeners.emit();
+    if (connection === 'outOfRange') {
+      const delayMs = Math.min(
+        FIRST_RETRY_DELAY_MS * 2 ** this.failedAttemptCount,
+        MAX_RETRY_DELAY_MS,
+      );
+      this.retryTimer = setTimeout(() => this.startAttempt(), delayMs);
+    }
+  }
+
+  private cancelConnection(): void {
+    clearTimeout(this.retryTimer);
+    this.currentAttempt = null;
+    this.isSerialVerified = false;
+    this.context.commandQueue.discardQueuedCommands();
+  }
+}

@@ -1,0 +1,110 @@
+import type { SessionCommandName } from '../../domain/deviceState';
+import { findStartBlock, type StartBlock } from '../../domain/startBlock';
+import { isTherapyStopped } from '../../domain/statusSnapshot';
+import { toTimeHHmm } from '../../domain/timeOfDay';
+import type { StatusSnapshot } from '../../schemas/statusSnapshot';
+import { selectLiveStatus } from '../../stores/deviceStore';
+import { runInBackground } from '../backgroundTask';
+import { getCurrentMinuteOfDay } from '../currentTime';
+import type { QueuedOutcome } from './CommandQueue';
+import type { ConnectionService } from './ConnectionService';
+import type { DeviceContext } from './deviceContext';
+import type { IntensityService } from './IntensityService';
+
+/** Starts and stops therapy. Neither command is ever retried or saved for later. */
+export class TherapyService {
+  private latestCommand: symbol | null = null;
+
+  constructor(
+    private readonly context: DeviceContext,
+    private readonly connection: ConnectionService,
+    private readonly intensity: IntensityService,
+  ) {}
+
+  getStartBlock(): StartBlock | null {
+    const state = this.context.store.getState();
+    if (!state.paired) return 'notConnected';
+    return findStartBlock({
+      liveStatus: selectLiveStatus(state),
+      isCalibrated: state.paired.calibration !== null,
+      program: state.paired.settings,
+      timeHHmm: toTimeHHmm(getCurrentMinuteOfDay(this.context.clock)),
+    });
+  }
+
+  /** Resolves to the reason if Start is blocked. A failure appears as `commandFailure`. */
+  async startTherapy(): Promise<StartBlock | null> {
+    if (this.context.store.getState().pendingCommandName !== null) return null;
+    const block = this.getStartBlock();
+    if (!block) await this.runCommand('start', () => this.sendLevelAndStart());
+    return block;
+  }
+
+  /** Resolves to true if the device confirmed, by its reply or by a status, that it stopped. */
+  stopTherapy(): Promise<boolean> {
+    return this.runCommand('stop', () => this.context.commandQueue.sendStop());
+  }
+
+  /** A status decides a command whose reply is late or lost. */
+  handleStatus(status: StatusSnapshot): void {
+    const { store } = this.context;
+    const { commandFailure, pendingCommandName } = store.getState();
+    if (pendingCommandName && hasTakenEffect(pendingCommandName, status)) {
+      this.latestCommand = null;
+      store.setState({ pendingCommandName: null });
+    }
+    if (commandFailure && hasTakenEffect(commandFailure.commandName, status)) {
+      store.setState({ commandFailure: null });
+    } else if (commandFailure?.isUnconfirmed) {
+      store.setState({ commandFailure: { ...commandFailure, isUnconfirmed: false } });
+    }
+  }
+
+  /** The level goes first, so that a reset unit or another phone cannot change its meaning. */
+  private async sendLevelAndStart(): Promise<QueuedOutcome> {
+    const sendCommand = this.context.commandQueue.createSender();
+    await this.intensity.waitForPendingChanges();
+    const { calibration, settings } = await this.context.pairedDeviceTracker.requirePairedDevice();
+    if (!calibration) return { kind: 'discarded' };
+    const outcome = await sendCommand({
+      name: 'writeSettings',
+      settings: {
+        thresholdLevel: calibration.thresholdLevel,
+        intensityOffset: settings.intensityOffset,
+      },
+    });
+    return outcome.kind === 'confirmed' ? sendCommand({ name: 'start' }) : outcome;
+  }
+
+  private async runCommand(
+    commandName: SessionCommandName,
+    send: () => Promise<QueuedOutcome>,
+  ): Promise<boolean> {
+    const { store } = this.context;
+    const command = Symbol(commandName);
+    const statusBefore = store.getState().status;
+    this.latestCommand = command;
+    store.setState({ pendingCommandName: commandName, commandFailure: null });
+    try {
+      const outcome = await send();
+      if (outcome.kind === 'discarded') return false;
+      const { status } = store.getState();
+      const newStatus = status === statusBefore ? null : status;
+      if (newStatus && hasTakenEffect(commandName, newStatus)) return true;
+
+      runInBackground(this.context, 'device.refreshStatus', this.connection.refreshStatus());
+      if (outcome.kind === 'confirmed') return true;
+      if (this.latestCommand === command) {
+        const isUnconfirmed = outcome.kind === 'unconfirmed';
+        store.setState({ commandFailure: { commandName, code: outcome.code, isUnconfirmed } });
+      }
+      return false;
+    } finally {
+      if (this.latestCommand === command) store.setState({ pendingCommandName: null });
+    }
+  }
+}
+
+function hasTakenEffect(commandName: SessionCommandName, status: StatusSnapshot): boolean {
+  return commandName === 'start' ? status.state === 'running' : isTherapyStopped(status);
+}

@@ -1,0 +1,9 @@
+import type { HistoryService } from '../history/HistoryService';
+import type { UserContext } from '../userContext';
+
+export class ExportService {
+  constructor(
+    readonly context: UserContext,
+    readonly history: HistoryService,
+  ) {}
+}
