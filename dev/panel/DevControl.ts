@@ -1,0 +1,9 @@
+export interface DevControl {
+  label: string;
+  run: () => void | Promise<void>;
+}
+
+export interface DevControlGroup {
+  title: string;
+  controls: readonly DevControl[];
+}

@@ -1,0 +1,3 @@
+export function BackupStatusCard(): null {
+  return null;
+}

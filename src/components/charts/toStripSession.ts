@@ -1,0 +1,11 @@
+import type { StripSession } from './DayStrip';
+import { getSessionSpanOnDate } from '../../domain/therapyMinutes';
+import type { LocalDate } from '../../schemas/primitives';
+import type { TherapySession } from '../../schemas/therapySession';
+
+export function toStripSession(session: TherapySession, date: LocalDate): StripSession {
+  return {
+    ...getSessionSpanOnDate(session, date),
+    appearance: session.endReason === 'disconnected' ? 'provisional' : 'full',
+  };
+}

@@ -1,0 +1,3 @@
+export function CheckInHomeCard(): null {
+  return null;
+}

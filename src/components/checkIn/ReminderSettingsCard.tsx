@@ -1,0 +1,3 @@
+export function ReminderSettingsCard(): null {
+  return null;
+}

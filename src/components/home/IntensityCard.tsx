@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useUserServices } from '../../contexts/ServicesContext';
+import { isLargeIncrease } from '../../domain/levelCheck';
+import { useDeviceState } from '../../hooks/useDeviceState';
+import { getText } from '../../locales';
+import { formatSignedNumber } from '../../locales/format';
+import { MAX_INTENSITY_OFFSET, MIN_INTENSITY_OFFSET } from '../../schemas/therapySettings';
+import { selectIsConnected, selectLiveStatus } from '../../stores/deviceStore';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
+import { Slider } from '../ui/Slider';
+import { showSaveFailedToast } from '../ui/toast';
+
+export function IntensityCard(): ReactElement {
+  const { intensity } = useUserServices().device;
+  const storedOffset = useDeviceState(({ paired }) => paired?.settings.intensityOffset ?? 0);
+  const requestedOffset = useDeviceState((state) => state.requestedOffset);
+  const level = useDeviceState((state) => selectLiveStatus(state)?.level ?? 0);
+  const isConnected = useDeviceState(selectIsConnected);
+  const isLocked = useDeviceState((state) => state.isLevelUnexpected);
+  const [previewOffset, setPreviewOffset] = useState<number | null>(null);
+  const [offsetToConfirm, setOffsetToConfirm] = useState<number | null>(null);
+  const change = useMutation({
+    mutationFn: (nextOffset: number) => intensity.setOffset(nextOffset),
+    onError: showSaveFailedToast,
+  });
+
+  const offset = requestedOffset ?? storedOffset;
+  const label = getText('home.intensity.label');
+  // An unconfirmed change that a later status confirmed is no longer a failure.
+  const failure =
+    change.data && 'code' in change.data && change.variables !== storedOffset ? change.data : null;
+
+  function handleChange(nextOffset: number): void {
+    if (isLargeIncrease(offset, nextOffset)) setOffsetToConfirm(nextOffset);
+    else change.mutate(nextOffset);
+  }
+
+  function getDetailText(): string {
+    if (requestedOffset !== null) return getText('home.intensity.sending');
+    return level > 0 && previewOffset === null
+      ? getText('home.intensity.level', { level })
+      : getText('home.intensity.fromCalibration');
+  }
+
+  return (
+    <Card
+      label={label}
+      accessory={
+        <View className="shrink flex-row items-baseline gap-1.5">
+          <AppText variant="figure">{formatSignedNumber(previewOffset ?? offset)}</AppText>
+          <AppText variant="secondary" color="textMuted" className="shrink">
+            {getDetailText()}
+          </AppText>
+        </View>
+      }
+    >
+      <View className="-mt-1.5">
+        <Slider
+          label={label}
+          value={offset}
+          valueText={formatSignedNumber(offset)}
+          min={MIN_INTENSITY_OFFSET}
+          max={MAX_INTENSITY_OFFSET}
+          isDisabled={!isConnected || isLocked}
+          onChange={handleChange}
+          onPreview={setPreviewOffset}
+        />
+      </View>
+      {!isConnected && (
+        <AppText variant="secondary" color="textMuted">
+          {getText('home.intensity.notConnected')}
+        </AppText>
+      )}
+      {isConnected && isLocked && (
+        <Notice tone="warning" icon="lock" message={getText('home.intensity.unexpectedLevel')} />
+      )}
+      {failure && (
+        <Notice
+          tone="danger"
+          message={getText(`home.intensity.${failure.kind}`)}
+          code={failure.code}
+        />
+      )}
+      {offsetToConfirm !== null && (
+        <ConfirmSheet
+          title={getText('home.intensity.confirmTitle', {
+            offset: formatSignedNumber(offsetToConfirm),
+          })}
+          message={getText('home.intensity.confirmMessage', {
+            stepCount: offsetToConfirm - offset,
+          })}
+          confirmLabel={getText('home.intensity.confirm')}
+          onConfirm={() => {
+            change.mutate(offsetToConfirm);
+            setOffsetToConfirm(null);
+          }}
+          onCancel={() => setOffsetToConfirm(null)}
+        />
+      )}
+    </Card>
+  );
+}

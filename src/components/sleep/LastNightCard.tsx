@@ -1,0 +1,3 @@
+export function LastNightCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrendCards(): null {
+  return null;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from './Card';
+import { getText } from '../../locales';
+
+/** A static skeleton in the place of a card whose data is being read. */
+export function LoadingCard({ bodyHeight = 48 }: { bodyHeight?: number }): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label={getText('common.loading')}>
+      <Card>
+        <View className="h-4 w-1/3 rounded-full bg-surfaceInset" />
+        <View className="rounded-input bg-surfaceInset" style={{ height: bodyHeight }} />
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function HomePressureBanner(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useClockValue, useToday } from './useClockValue';
+import { useDeviceState } from './useDeviceState';
+import { useSessionsOnDate } from './useSessionsOnDate';
+import { deriveHomeState, type HomeState, isStopOffered } from '../domain/homeState';
+import { toTimeHHmm } from '../domain/timeOfDay';
+import { MS_PER_MINUTE } from '../domain/timeUnits';
+import { getCurrentMinuteOfDay } from '../services/currentTime';
+import { selectDeviceProgram } from '../stores/deviceStore';
+
+export function useCurrentTimeHHmm(): string {
+  return useClockValue((clock) => toTimeHHmm(getCurrentMinuteOfDay(clock)));
+}
+
+export function useHomeState(): { state: HomeState; canStop: boolean } {
+  const deviceInputs = useDeviceState(
+    useShallow((state) => ({
+      connection: state.connection,
+      status: state.status,
+      pendingCommandName: state.pendingCommandName,
+      commandFailure: state.commandFailure,
+      program: selectDeviceProgram(state),
+    })),
+  );
+  const deadline = deviceInputs.status?.endsAt ?? deviceInputs.status?.nextStartAt ?? 0;
+  const inputs = {
+    ...deviceInputs,
+    lastEndReason: useSessionsOnDate(useToday()).data?.at(-1)?.endReason ?? null,
+    hasDeadlinePassed: useClockValue((clock) => clock.getNowMs() >= deadline, {
+      periodMs: MS_PER_MINUTE,
+      anchorMs: deadline,
+    }),
+    timeHHmm: useCurrentTimeHHmm(),
+  };
+  return { state: deriveHomeState(inputs), canStop: isStopOffered(inputs) };
+}
