@@ -24,19 +24,28 @@ export interface SimulatorReply {
 /** The last two run the request; `ignore` neither runs nor answers it. */
 export type SimulatorFault = 'reject' | 'ignore' | 'dropReply' | 'dropReplyAndStatus';
 
+/** `anyCommand` matches every request except `getStatus` and `readLog`. */
+type FaultTarget = SimulatorRequest['name'] | 'anyCommand';
+
 /** One unit on an injected clock: its firmware, its radio, and injectable faults. */
 export class DeviceSimulator {
   readonly statusListeners = new ListenerSet<DeviceStatus>();
   /** Emits the new value of `isInRange`. */
   readonly rangeListeners = new ListenerSet<boolean>();
+  /** Fires after each change of state that the passing of time alone would not reproduce. */
+  readonly changeListeners = new ListenerSet();
   readonly receivedRequests: SimulatorRequest[] = [];
   /** Change it with `setInRange`. */
   isInRange = true;
   /** How long a link waits before it delivers a reply. */
   replyDelayMs = 0;
+  /** Added to `replyDelayMs` for each log page except the last. */
+  logPageDelayMs = 0;
+  /** While false, every request has the fault `ignore`. */
+  isAnswering = true;
 
   private readonly firmware: SimulatedFirmware;
-  private faults: { requestName: SimulatorRequest['name']; fault: SimulatorFault }[] = [];
+  private faults: { target: FaultTarget; fault: SimulatorFault }[] = [];
   private notifiedStatusKey = '';
   private isConnected = false;
   private eventTimer: ReturnType<typeof setTimeout> | undefined;
@@ -57,6 +66,7 @@ export class DeviceSimulator {
   updateState(changes: Partial<FirmwareState>): void {
     Object.assign(this.getState(), changes);
     this.advanceToNow();
+    this.changeListeners.emit();
   }
 
   setBatteryPct(batteryPct: number): void {
@@ -70,11 +80,12 @@ export class DeviceSimulator {
   setInRange(isInRange: boolean): void {
     this.isInRange = isInRange;
     this.rangeListeners.emit(isInRange);
+    this.changeListeners.emit();
   }
 
-  /** Applies once, to the next request with that name. */
-  injectFault(requestName: SimulatorRequest['name'], fault: SimulatorFault): void {
-    this.faults.push({ requestName, fault });
+  /** Applies once, to the next request that matches `target`. */
+  injectFault(target: FaultTarget, fault: SimulatorFault): void {
+    this.faults.push({ target, fault });
   }
 
   clearFaults(): void {
@@ -110,15 +121,17 @@ export class DeviceSimulator {
   handleRequest(request: SimulatorRequest): SimulatorReply | null {
     this.advanceToNow();
     this.receivedRequests.push(request);
-    const injected = this.faults.find(({ requestName }) => requestName === request.name);
-    this.faults = this.faults.filter((entry) => entry !== injected);
-    const fault = injected?.fault;
+    const fault = this.isAnswering ? this.takeFault(request) : 'ignore';
     if (fault === 'ignore') return null;
     if (fault === 'reject') return { ok: false, code: 'DEVICE_BUSY' };
 
     const reply = this.runRequest(request);
     this.advanceToNow({ isStatusDropped: fault === 'dropReplyAndStatus' });
     return fault ? null : reply;
+  }
+
+  getReplyDelayMs({ page }: SimulatorReply): number {
+    return this.replyDelayMs + (page?.remainingCount ? this.logPageDelayMs : 0);
   }
 
   /** Catches up with the clock, and notifies if more than the countdowns changed. */
@@ -138,6 +151,15 @@ export class DeviceSimulator {
     if (hasChanged && this.isConnected && !isStatusDropped) this.statusListeners.emit(status);
   }
 
+  private takeFault({ name }: SimulatorRequest): SimulatorFault | undefined {
+    const isCommand = name !== 'getStatus' && name !== 'readLog';
+    const injected = this.faults.find(
+      ({ target }) => target === name || (target === 'anyCommand' && isCommand),
+    );
+    this.faults = this.faults.filter((entry) => entry !== injected);
+    return injected?.fault;
+  }
+
   private runRequest(request: SimulatorRequest): SimulatorReply {
     if (request.name === 'readLog')
       return { ok: true, code: 'OK', page: this.readLogPage(request.cursor) };
@@ -146,6 +168,7 @@ export class DeviceSimulator {
       return { ok: true, code: 'OK' };
     }
     const rejectionCode = this.firmware.runCommand(request);
+    this.changeListeners.emit();
     return { ok: rejectionCode === null, code: rejectionCode ?? 'OK' };
   }
 

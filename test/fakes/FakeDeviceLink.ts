@@ -20,7 +20,14 @@ const ADVERTISING_INTERVAL_MS = 1000;
 
 /** A `DeviceLink` that calls `DeviceSimulator`s directly. */
 export class FakeDeviceLink implements DeviceLink {
+  permissionRequestCount = 0;
+  activeScanCount = 0;
+  /** While set, every scan fails with this code. */
+  scanErrorCode: string | null = null;
+  lastConnectedSimulator: DeviceSimulator | null = null;
+
   private bluetoothState: BluetoothState = 'ready';
+  private isNextConnectionFailing = false;
   private connection: { simulator: DeviceSimulator; closeListeners: ListenerSet } | null = null;
   private readonly bluetoothListeners = new ListenerSet<BluetoothState>();
   private readonly statusListeners = new ListenerSet<DeviceStatus>();
@@ -34,7 +41,12 @@ export class FakeDeviceLink implements DeviceLink {
     this.bluetoothListeners.emit(state);
   }
 
+  failNextConnection(): void {
+    this.isNextConnectionFailing = true;
+  }
+
   requestPermission(): Promise<BluetoothState> {
+    this.permissionRequestCount += 1;
     return this.getBluetoothState();
   }
 
@@ -54,7 +66,14 @@ export class FakeDeviceLink implements DeviceLink {
     return this.linkLossListeners.subscribe(listener);
   }
 
-  startScan(onDevice: (device: DiscoveredDevice) => void): Unsubscribe {
+  startScan(
+    onDevice: (device: DiscoveredDevice) => void,
+    onError: (error: DeviceLinkError) => void,
+  ): Unsubscribe {
+    if (this.scanErrorCode !== null) {
+      onError(new DeviceLinkError(this.scanErrorCode));
+      return () => undefined;
+    }
     const reportUnits = (): void => {
       for (const { unit } of this.listReachableSimulators()) {
         onDevice({ bluetoothId: unit.bluetoothId, name: unit.name, rssi: unit.rssi });
@@ -62,7 +81,11 @@ export class FakeDeviceLink implements DeviceLink {
     };
     reportUnits();
     const timer = setInterval(reportUnits, ADVERTISING_INTERVAL_MS);
-    return () => clearInterval(timer);
+    this.activeScanCount += 1;
+    return () => {
+      clearInterval(timer);
+      this.activeScanCount -= 1;
+    };
   }
 
   async connect(bluetoothId: string): Promise<DeviceIdentity> {
@@ -70,7 +93,9 @@ export class FakeDeviceLink implements DeviceLink {
     const simulator = this.listReachableSimulators().find(
       ({ unit }) => unit.bluetoothId === bluetoothId,
     );
-    if (!simulator) throw new DeviceLinkError('CONNECT_FAILED');
+    const isFailing = this.isNextConnectionFailing;
+    this.isNextConnectionFailing = false;
+    if (!simulator || isFailing) throw new DeviceLinkError('CONNECT_FAILED');
 
     const closeListeners = new ListenerSet();
     closeListeners.subscribe(
@@ -82,6 +107,7 @@ export class FakeDeviceLink implements DeviceLink {
       }),
     );
     this.connection = { simulator, closeListeners };
+    this.lastConnectedSimulator = simulator;
     simulator.setConnected(true);
     return { serial: simulator.unit.serial, firmware: simulator.unit.firmware };
   }
@@ -115,17 +141,17 @@ export class FakeDeviceLink implements DeviceLink {
     if (!this.connection) return Promise.reject(new DeviceLinkError(LINK_ERROR_CODES.notConnected));
     const { simulator, closeListeners } = this.connection;
     const reply = simulator.handleRequest(request);
-    if (reply && simulator.replyDelayMs === 0) return Promise.resolve(reply);
+    const delayMs = reply ? simulator.getReplyDelayMs(reply) : Infinity;
+    if (reply && delayMs === 0) return Promise.resolve(reply);
 
-    const timelyReply = simulator.replyDelayMs < COMMAND_TIMEOUT_MS ? reply : null;
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
         () => {
           unsubscribe();
-          if (timelyReply) resolve(timelyReply);
+          if (reply && delayMs < COMMAND_TIMEOUT_MS) resolve(reply);
           else reject(new DeviceLinkError(LINK_ERROR_CODES.timeout));
         },
-        timelyReply ? simulator.replyDelayMs : COMMAND_TIMEOUT_MS,
+        Math.min(delayMs, COMMAND_TIMEOUT_MS),
       );
       const unsubscribe = closeListeners.subscribe(() => {
         clearTimeout(timer);
