@@ -1,8 +1,11 @@
-import { fromDayNumber, toDayNumber } from './localDate';
+import { max, min } from 'd3-array';
+
+import { fromDayNumber, isInDateRange, toDayNumber } from './localDate';
 import { clampNumber } from './numbers';
 import type { MinuteSpan } from './timeOfDay';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from './timeUnits';
-import type { LocalDate } from '../schemas/primitives';
+import { listDatesInRange, type ValuesByDate } from './trendSeries';
+import type { DateRange, LocalDate } from '../schemas/primitives';
 import type { TherapySession } from '../schemas/therapySession';
 
 /** Splits each session at its own local midnight. A date without a session has no key. */
@@ -31,6 +34,47 @@ export function sumTherapyMinutesByDate(
   );
 }
 
+/**
+ * The dates on which no session means no therapy: from the first session to the last download.
+ * A later logged session extends it, because another phone downloaded the log up to that one.
+ * If `lastDownloadDate` is null, it ends at the last session.
+ */
+export function getRecordedRange(
+  sessions: readonly TherapySession[],
+  lastDownloadDate: LocalDate | null,
+): DateRange | null {
+  const firstMinute = min(sessions, getLocalEpochMinute);
+  if (firstMinute === undefined) return null;
+  const lastMinute = max(
+    sessions.filter((session) => lastDownloadDate === null || session.source === 'device'),
+    getLocalEpochMinute,
+  );
+  const lastSessionDate = toLocalDate(lastMinute ?? firstMinute);
+  return {
+    startDate: toLocalDate(firstMinute),
+    endDate:
+      lastDownloadDate !== null && lastDownloadDate > lastSessionDate
+        ? lastDownloadDate
+        : lastSessionDate,
+  };
+}
+
+/** Adds 0 for each date of `recordedRange` that `minutesByDate` lacks, and keeps only `range`. */
+export function fillUntreatedDates(
+  minutesByDate: ValuesByDate,
+  recordedRange: DateRange,
+  range?: DateRange,
+): ValuesByDate {
+  const filled = new Map<LocalDate, number>();
+  for (const date of listDatesInRange(range ?? recordedRange)) {
+    if (isInDateRange(date, recordedRange)) filled.set(date, 0);
+  }
+  minutesByDate.forEach((minuteCount, date) => {
+    if (!range || isInDateRange(date, range)) filled.set(date, minuteCount);
+  });
+  return filled;
+}
+
 /** The part of `session` that falls on `date`; an empty span if there is none. */
 export function getSessionSpanOnDate(session: TherapySession, date: LocalDate): MinuteSpan {
   const startMinute = getLocalEpochMinute(session) - toDayNumber(date) * MINUTES_PER_DAY;
@@ -42,4 +86,8 @@ export function getSessionSpanOnDate(session: TherapySession, date: LocalDate): 
 
 function getLocalEpochMinute(session: TherapySession): number {
   return Math.floor(session.startedAt / MS_PER_MINUTE) + session.utcOffsetMinutes;
+}
+
+function toLocalDate(localEpochMinute: number): LocalDate {
+  return fromDayNumber(Math.floor(localEpochMinute / MINUTES_PER_DAY));
 }

@@ -1,1 +1,29 @@
-export const metrics = {};
+export const metrics = {
+  labels: {
+    therapyMinutes: 'Therapy time',
+    total: 'Overall severity',
+    pain: 'Pain',
+    fatigue: 'Fatigue',
+    sleep: 'Sleep quality',
+    activity: 'Activity',
+    mood: 'Mood',
+    totalSleepMin: 'Total sleep time',
+    efficiencyPct: 'Sleep efficiency',
+    latencyMin: 'Time to fall asleep',
+    wasoMin: 'Awake at night',
+    awakenings: 'Awakenings',
+    legMovements: 'Leg movements',
+    positionChanges: 'Position changes',
+    outOfBedMin: 'Time out of bed',
+    tempC: 'Temperature',
+    humidityPct: 'Humidity',
+    pressureHpa: 'Pressure',
+    pressureChange24h: '24-hour change',
+  },
+  units: {
+    score: 'of %{max}',
+    fahrenheit: '%{degrees} °F',
+    celsius: '(%{degrees} °C)',
+    hectopascals: '%{pressure} hPa',
+  },
+};

@@ -1,9 +1,113 @@
+import { sort } from 'd3-array';
+
+import { averageWeatherByDate, selectLongestNights } from '../../domain/dailyValues';
+import { addDays, getLocalDate, getMonthStart } from '../../domain/localDate';
+import { isMetricOfTable, type MetricId } from '../../domain/metrics';
+import {
+  fillUntreatedDates,
+  getRecordedRange,
+  sumTherapyMinutesByDate,
+} from '../../domain/therapyMinutes';
+import type { ValuesByDate } from '../../domain/trendSeries';
+import { listStoredMonths } from '../../repositories/storedMonths';
+import type { DateRange, LocalDate } from '../../schemas/primitives';
+import type { SeverityEntry } from '../../schemas/severityEntry';
+import type { SleepNight } from '../../schemas/sleepNight';
+import type { HistoryTableName, RecordByTable } from '../../schemas/tables';
+import type { TherapySession } from '../../schemas/therapySession';
+import type { WeatherSnapshot } from '../../schemas/weatherSnapshot';
+import type { DeviceState } from '../../stores/deviceStore';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { UserContext } from '../userContext';
 
+/** Reads the history tables. Lists are oldest first. Without a `range`, everything is read. */
 export class HistoryService {
   constructor(
-    readonly context: UserContext,
-    readonly device: DeviceServices,
-  ) {}
+    private readonly context: UserContext,
+    private readonly device: DeviceServices,
+  ) {
+    // A download without sessions writes no record, yet turns gaps into days of 0 minutes.
+    // The store has the lifetime of this service, so the subscription needs no disposal.
+    device.store.subscribe((state, previousState) => {
+      if (
+        state.lastDownloadAt !== previousState.lastDownloadAt &&
+        this.getLastDownloadDate(state) !== this.getLastDownloadDate(previousState)
+      ) {
+        context.database.changeListeners.emit('therapySessions');
+      }
+    });
+  }
+
+  /** A date without data has no key, except that an untreated day has 0 therapy minutes. */
+  async getDailyValues(metricId: MetricId, range?: DateRange): Promise<ValuesByDate> {
+    if (isMetricOfTable(metricId, 'severityEntries')) {
+      const entries = await this.listSeverityEntries(range);
+      return new Map(entries.map((entry) => [entry.date, entry[metricId]]));
+    }
+    if (isMetricOfTable(metricId, 'sleepNights')) {
+      const nights = await this.listSleepNights(range);
+      return new Map(nights.map((night) => [night.nightOf, night[metricId]]));
+    }
+    if (isMetricOfTable(metricId, 'weatherSnapshots')) {
+      return averageWeatherByDate(await this.listWeatherSnapshots(range), metricId);
+    }
+    return this.getDailyTherapyMinutes(range);
+  }
+
+  async listSeverityEntries(range?: DateRange): Promise<SeverityEntry[]> {
+    return sort(await this.listRecords('severityEntries', range), (entry) => entry.date);
+  }
+
+  /** One record per night: the longer, if two devices recorded it. */
+  async listSleepNights(range?: DateRange): Promise<SleepNight[]> {
+    const nights = await this.listRecords('sleepNights', range);
+    return sort(selectLongestNights(nights), (night) => night.nightOf);
+  }
+
+  async listWeatherSnapshots(range?: DateRange): Promise<WeatherSnapshot[]> {
+    return sort(await this.listRecords('weatherSnapshots', range), ({ observedAt }) => observedAt);
+  }
+
+  /** Includes a session that began before `range` and ended inside it. */
+  async listSessions(range?: DateRange): Promise<TherapySession[]> {
+    return sort(await this.device.sessions.listSessions(range), ({ startedAt }) => startedAt);
+  }
+
+  private async getDailyTherapyMinutes(range?: DateRange): Promise<ValuesByDate> {
+    const minutesByDate = sumTherapyMinutesByDate(await this.device.sessions.listSessions(range));
+    const recordedRange = getRecordedRange(
+      await this.listBoundarySessions(),
+      this.getLastDownloadDate(this.device.store.getState()),
+    );
+    return recordedRange ? fillUntreatedDates(minutesByDate, recordedRange, range) : minutesByDate;
+  }
+
+  /** The sessions of the oldest and newest stored month, which include the first and the last. */
+  private async listBoundarySessions(): Promise<TherapySession[]> {
+    const months = await listStoredMonths(this.context.database, 'therapySessions');
+    const boundaryMonths = months.filter((_, index) => index === 0 || index === months.length - 1);
+    const sessionLists = await Promise.all(
+      // Sessions are stored by UTC month, so a local date can lie one day outside it.
+      boundaryMonths.map((monthStart) =>
+        this.device.sessions.listSessions({
+          startDate: addDays(monthStart, -1),
+          endDate: getMonthStart(monthStart, 1),
+        }),
+      ),
+    );
+    return sessionLists.flat();
+  }
+
+  private getLastDownloadDate({ lastDownloadAt }: DeviceState): LocalDate | null {
+    if (lastDownloadAt === null) return null;
+    return getLocalDate(lastDownloadAt, this.context.clock.getUtcOffsetMinutes(lastDownloadAt));
+  }
+
+  private listRecords<T extends Exclude<HistoryTableName, 'therapySessions'>>(
+    table: T,
+    range?: DateRange,
+  ): Promise<RecordByTable[T][]> {
+    const { records } = this.context;
+    return range ? records.listInRange(table, range) : records.listAll(table);
+  }
 }
