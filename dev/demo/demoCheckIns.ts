@@ -1,0 +1,74 @@
+import { sum } from 'd3-array';
+
+import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
+import type { DemoSymptoms } from './demoSymptoms';
+import { SeededRandom } from './seededRandom';
+import { clampNumber } from '../../src/domain/numbers';
+import { getSeverityEntryId } from '../../src/domain/recordIds';
+import { parseTimeHHmm } from '../../src/domain/timeOfDay';
+import { MAX_SCORE, type SeverityEntry } from '../../src/schemas/severityEntry';
+
+const SKIP_PROBABILITY = 0.1;
+
+export const DEMO_TAGS = [
+  { label: 'Stress', probability: 0.12, flareProbability: 0.6 },
+  { label: 'Poor sleep', probability: 0.14, flareProbability: 0.5 },
+  { label: 'Overexertion', probability: 0.06, flareProbability: 0.35 },
+  { label: 'Long drive', probability: 0.03, flareProbability: 0.12 },
+  { label: 'Housework', probability: 0.07, flareProbability: 0.1 },
+];
+export const WEATHER_TAG_LABEL = 'Weather';
+
+const FLARE_NOTES = [
+  'Shoulders and hips ached all day. Canceled dinner with Ruth.',
+  'Foggy and sore. A warm bath helped for an hour or so.',
+  'Did too much on the weekend and I am paying for it.',
+  'Stayed on the couch with the heating pad most of the afternoon.',
+];
+const ORDINARY_NOTES = [
+  'Walked partway around Lake Harriet, slowly.',
+  'Stiff first thing, looser after stretching.',
+  'Pool class in the morning, then a short nap.',
+  'The grandkids came over. Tired, but worth it.',
+];
+
+/** Null on a day without a check-in. */
+export function generateSeverityEntry(day: DemoDay, symptoms: DemoSymptoms): SeverityEntry | null {
+  const random = new SeededRandom(`checkIn/${day.date}`);
+  if (random.drawBoolean(SKIP_PROBABILITY) && !isNearAnchor(day.dayOffset)) return null;
+
+  function drawScore(bias: number): number {
+    const score = symptoms.severity + bias + random.drawNumber(-1.2, 1.2);
+    return Math.round(clampNumber(score, 0, MAX_SCORE));
+  }
+  const scores = {
+    pain: drawScore(0.5),
+    fatigue: drawScore(0.7),
+    sleep: drawScore(0),
+    activity: drawScore(-0.3),
+    mood: drawScore(-0.9),
+  };
+  return {
+    id: getSeverityEntryId(day.userId, day.date),
+    userId: day.userId,
+    date: day.date,
+    ...scores,
+    total: Math.round(sum(Object.values(scores)) / 5),
+    triggerTags: drawTags(random, symptoms),
+    note: drawNote(random, symptoms),
+    updatedAt: getInstantMs(day, parseTimeHHmm('19:30') + random.drawInteger(0, 90)),
+  };
+}
+
+function drawTags(random: SeededRandom, { isFlare, isAfterPressureDrop }: DemoSymptoms): string[] {
+  const labels = DEMO_TAGS.filter((tag) =>
+    random.drawBoolean(isFlare ? tag.flareProbability : tag.probability),
+  ).map(({ label }) => label);
+  return isAfterPressureDrop && random.drawBoolean(0.45) ? [...labels, WEATHER_TAG_LABEL] : labels;
+}
+
+function drawNote(random: SeededRandom, { isFlare }: DemoSymptoms): string {
+  if (!random.drawBoolean(isFlare ? 0.35 : 0.08)) return '';
+  const notes = isFlare ? FLARE_NOTES : ORDINARY_NOTES;
+  return notes[random.drawInteger(0, notes.length - 1)] ?? '';
+}

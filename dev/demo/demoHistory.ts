@@ -1,0 +1,31 @@
+import { generateSeverityEntry } from './demoCheckIns';
+import { buildDemoDay, type DemoDay, type DemoTimeline } from './demoDay';
+import { generateSessions, generateSleepNight } from './demoDeviceLog';
+import { computeSymptoms } from './demoSymptoms';
+import { generateWeatherSnapshots } from './demoWeather';
+import { addDays } from '../../src/domain/localDate';
+import type { HistoryTableName, RecordByTable, TableName } from '../../src/schemas/tables';
+
+export type RecordsByTable<Name extends TableName = TableName> = {
+  [T in Name]: RecordByTable[T][];
+};
+
+/** Every record of one whole day. Each `updatedAt` is the instant at which it became complete. */
+export function generateDayRecords(
+  timeline: DemoTimeline,
+  day: DemoDay,
+): RecordsByTable<HistoryTableName> {
+  const weatherSnapshots = generateWeatherSnapshots(day);
+  const previousSnapshots = generateWeatherSnapshots(buildDemoDay(timeline, addDays(day.date, -1)));
+  const isAfterPressureDrop = [...previousSnapshots, ...weatherSnapshots].some(
+    ({ pressureChange24h }) => (pressureChange24h ?? 0) < -6,
+  );
+  const symptoms = computeSymptoms(day, isAfterPressureDrop);
+  const entry = generateSeverityEntry(day, symptoms);
+  return {
+    weatherSnapshots,
+    severityEntries: entry ? [entry] : [],
+    therapySessions: day.isDeviceWorn ? generateSessions(day, symptoms) : [],
+    sleepNights: day.isDeviceWorn ? [generateSleepNight(day, symptoms)] : [],
+  };
+}
