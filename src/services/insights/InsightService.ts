@@ -1,9 +1,20 @@
+import { computeInsights, type Insights } from '../../domain/insights';
+import type { DateRange } from '../../schemas/primitives';
 import type { HistoryService } from '../history/HistoryService';
 import type { UserContext } from '../userContext';
 
 export class InsightService {
   constructor(
-    readonly context: UserContext,
-    readonly history: HistoryService,
+    _context: UserContext,
+    private readonly history: HistoryService,
   ) {}
+
+  async getInsights(range: DateRange): Promise<Insights> {
+    const [entries, therapyMinutesByDate, snapshots] = await Promise.all([
+      this.history.listSeverityEntries(range),
+      this.history.getDailyValues('therapyMinutes', range),
+      this.history.listWeatherSnapshots(range),
+    ]);
+    return computeInsights({ entries, therapyMinutesByDate, snapshots });
+  }
 }
