@@ -1,3 +1,12 @@
-export function TrendCards(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { TrendCard } from './TrendCard';
+
+export function TrendCards(): ReactElement {
+  return (
+    <>
+      <TrendCard metricId="therapyMinutes" />
+      <TrendCard metricId="totalSleepMin" />
+    </>
+  );
 }

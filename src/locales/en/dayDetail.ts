@@ -1,1 +1,49 @@
-export const dayDetail = {};
+export const dayDetail = {
+  daysAgo: '%{year} · %{dayCount} days ago',
+  pager: {
+    choose: 'Choose a day',
+    previous: 'Previous day, %{date}',
+    next: 'Next day, %{date}',
+  },
+  therapy: {
+    title: 'Therapy',
+    stripLabel: 'Therapy across the day: %{sessions}, %{duration}',
+    empty: 'No treatment recorded on this day.',
+    emptyToday: 'No treatment recorded yet today. You can start a session from Home.',
+    timeRange: '%{start} – %{end}',
+    since: 'Since %{start}',
+    details: '%{minutes} min · Level %{level}',
+    startedDayBefore: 'Began the day before; %{duration} on this day',
+    endedDayAfter: 'Ran past midnight; %{duration} on this day',
+    otherTimeZone: 'Times are local to where you were that day.',
+    states: {
+      running: 'Running now',
+      completed: 'Completed',
+      user_stop: 'You stopped it',
+      low_battery: 'Battery ran low',
+      electrode_off: 'Electrode lost contact',
+      disconnected: 'Connection lost, end not confirmed',
+    },
+  },
+  checkIn: {
+    title: 'Check-in',
+    scale: '0 is no problem and 10 is the worst.',
+    edit: 'Edit check-in',
+    add: 'Add a check-in',
+    empty: 'No check-in for this day',
+  },
+  night: {
+    title: 'Sleep that night',
+    titleToday: 'Sleep tonight',
+    summary: '%{duration} · %{efficiency} efficiency',
+    empty: 'No sleep recorded for this night.',
+    emptyToday: 'Wear your device to bed, and tonight will appear here tomorrow.',
+  },
+  weather: {
+    title: 'Weather',
+    average: 'Day’s average',
+    noReading: 'No reading',
+    pressureDrop: 'Pressure fell by up to %{change} hPa in 24 hours.',
+    empty: 'No weather saved for this day. It is saved when you open the app with a location set.',
+  },
+};

@@ -14,6 +14,7 @@ import { report } from './report';
 import { settings } from './settings';
 import { sleep } from './sleep';
 import { therapySettings } from './therapySettings';
+import { trendCards } from './trendCards';
 import { trends } from './trends';
 import { weather } from './weather';
 import { welcome } from './welcome';
@@ -35,6 +36,7 @@ export const en = {
   settings,
   sleep,
   therapySettings,
+  trendCards,
   trends,
   weather,
   welcome,

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { ICON_BY_DIMENSION } from './dimensionIcons';
+import { formatUsualValue, getDimensionLabel } from './formatSleep';
+import type { UsualSleep } from '../../domain/usualSleep';
+import { formatMetricValue } from '../../locales/formatMetric';
+import { SLEEP_DIMENSIONS, type SleepNight } from '../../schemas/sleepNight';
+import { StatGrid, StatTile } from '../ui/StatTile';
+
+/** `SleepSummaryCard` shows the other two. */
+const TILE_DIMENSIONS = SLEEP_DIMENSIONS.filter(
+  (dimension) => dimension !== 'totalSleepMin' && dimension !== 'efficiencyPct',
+);
+
+interface SleepTilesProps {
+  night: SleepNight;
+  usualSleep: UsualSleep | null;
+}
+
+export function SleepTiles({ night, usualSleep }: SleepTilesProps): ReactElement {
+  return (
+    <StatGrid>
+      {TILE_DIMENSIONS.map((dimension) => (
+        <StatTile
+          key={dimension}
+          icon={ICON_BY_DIMENSION[dimension]}
+          label={getDimensionLabel(dimension)}
+          value={formatMetricValue(dimension, night[dimension])}
+          detail={usualSleep ? formatUsualValue(dimension, usualSleep) : undefined}
+        />
+      ))}
+    </StatGrid>
+  );
+}
