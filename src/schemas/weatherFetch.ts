@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { timestampSchema } from './primitives';
 
+/** A null `zipCode` stands for the phone's position. */
+const weatherLocationSchema = z.object({ zipCode: z.string().nullable() });
+
 const weatherFailureSchema = z.enum([
+  'offline',
   'locationDenied',
   'locationUnavailable',
   'unknownZipCode',
@@ -13,10 +17,10 @@ const weatherFailureSchema = z.enum([
 /** One attempt to fetch the weather. It stays on the phone. */
 export const weatherFetchSchema = z.object({
   attemptedAt: timestampSchema,
-  /** Null if the attempt used the phone's position. */
-  zipCode: z.string().nullable(),
+  location: weatherLocationSchema,
   failure: weatherFailureSchema.nullable(),
 });
 
+export type WeatherLocation = z.infer<typeof weatherLocationSchema>;
 export type WeatherFailure = z.infer<typeof weatherFailureSchema>;
 export type WeatherFetch = z.infer<typeof weatherFetchSchema>;

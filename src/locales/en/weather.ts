@@ -1,1 +1,96 @@
-export const weather = {};
+export const weather = {
+  subtitle: {
+    noLocation: 'See when the pressure drops',
+    zipCode: 'ZIP %{zipCode}',
+    phone: 'Near you',
+    updated: '%{location} · Updated %{time}',
+    updating: '%{location} · Updating…',
+  },
+  unavailable: {
+    title: 'Weather is not available',
+    message:
+      'This version of Stillmere has no weather service. Therapy and check-ins work as usual.',
+  },
+  location: {
+    promptTitle: 'Follow your local weather',
+    promptMessage:
+      'Some people notice their symptoms more when air pressure drops. Choose a location to see when it does.',
+    change: 'Change location',
+    choose: 'Choose a location',
+    sheetTitle: 'Weather location',
+    usePhone: 'Use my location',
+    privacy: 'Only your approximate position is used, and it is never saved.',
+    denied: 'Location is not allowed. Enter a ZIP code, or allow it in your phone settings.',
+    zipCodeLabel: 'ZIP code',
+    zipCodePlaceholder: '5 digits',
+    useZipCode: 'Use this ZIP code',
+    invalid: 'Enter a 5-digit ZIP code, such as 02134.',
+    notFound: 'We could not find that ZIP code. Try a nearby one.',
+    credit: 'ZIP code locations from the U.S. Census Bureau',
+  },
+  failure: {
+    offline: { title: 'You are offline', message: 'Weather updates when you are back online.' },
+    locationDenied: {
+      title: 'Location is not allowed',
+      message: 'Allow it again, or use a ZIP code.',
+    },
+    locationUnavailable: {
+      title: 'Your location was not found',
+      message: 'Check that location is on in your phone settings, or use a ZIP code.',
+    },
+    unknownZipCode: { title: 'Your ZIP code was not found', message: 'Try a nearby one.' },
+    requestFailed: {
+      title: 'Weather could not be updated',
+      message: 'Please try again in a moment.',
+    },
+    saveFailed: {
+      title: 'Weather could not be saved',
+      message: 'Free up some storage on this phone and try again.',
+    },
+    withLastReading: 'Showing the reading from %{time}. %{message}',
+  },
+  readings: {
+    missingValue: '—',
+    missing: 'No reading',
+    celsius: '%{degrees} °C',
+    inchesOfMercury: '%{pressure} inHg',
+    humidity: { dry: 'Dry', moderate: 'Moderate', humid: 'Humid' },
+    change: { falling: 'Falling', steady: 'Steady', rising: 'Rising' },
+  },
+  chart: {
+    label: 'Pressure, last 7 days',
+    now: 'Now',
+    description: 'Lowest %{lowest}, highest %{highest}, latest %{latest}',
+    empty: 'No pressure readings in the last 7 days.',
+    firstReading: 'The line fills in as you open Stillmere over the next few days.',
+  },
+  attribution: 'Weather data by Open-Meteo.com (CC BY 4.0)',
+  banner: {
+    dropTitle: 'Pressure is dropping',
+    dropMessage: 'It fell %{drop} hPa in 24 hours. %{advice}',
+    offer: 'If you feel it, you can raise your intensity from %{offset} to %{targetOffset}.',
+    apply: 'Apply %{increase}',
+    notNow: 'Not now',
+    hide: 'Hide',
+    show: 'Show the details',
+    openSettings: 'Open settings',
+    block: {
+      adjustmentOff: 'Weather adjustment is off in your therapy settings.',
+      recentlyApplied: 'You already applied a weather increase in the last 24 hours.',
+      atMaximum: 'Your intensity is already at +10, the highest setting.',
+      staleSnapshot: 'That reading is over 3 hours old, too old to suggest a change.',
+      notConnected: 'Connect your device to change your intensity.',
+      locked: 'Intensity is locked. Tap Stop, then Start, on Home to unlock it.',
+    },
+    appliedTitle: 'Intensity raised to %{offset}',
+    appliedMessage:
+      'Pressure fell %{drop} hPa in 24 hours. Once it steadies, one tap takes you back to %{previousOffset}.',
+    steadyTitle: 'Pressure has steadied',
+    stillRaisedTitle: 'Your intensity is still raised',
+    returnMessage: 'You raised your intensity to %{offset} for the weather. %{advice}',
+    returnOffer: 'You can go back whenever you like.',
+    goBack: 'Go back to %{targetOffset}',
+    confirmed: 'Intensity is now %{offset}',
+    discarded: 'Your intensity was not changed.',
+  },
+};
