@@ -10,7 +10,7 @@ export interface PairedDevice {
   calibration: Calibration | null;
 }
 
-export type BluetoothProblem = Exclude<BluetoothState, 'ready'>;
+type BluetoothProblem = Exclude<BluetoothState, 'ready'>;
 
 export type ConnectionState = 'connecting' | 'connected' | 'outOfRange' | BluetoothProblem;
 

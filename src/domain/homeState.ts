@@ -1,10 +1,5 @@
 import { MIN_START_BATTERY_PCT } from './battery';
-import type {
-  BluetoothProblem,
-  CommandFailure,
-  ConnectionState,
-  SessionCommandName,
-} from './deviceState';
+import type { CommandFailure, ConnectionState, SessionCommandName } from './deviceState';
 import { isInNightWindow } from './nightWindow';
 import { isTherapyStopped } from './statusSnapshot';
 import type { StatusSnapshot } from '../schemas/statusSnapshot';
@@ -15,12 +10,12 @@ export type StopCause = Extract<EndReason, 'user_stop' | 'low_battery' | 'electr
 
 /** `isEstimate` marks a countdown that continues from the last status while disconnected. */
 export type HomeState =
-  | { kind: 'connecting' | 'ready' | 'starting' | 'stopping' | 'deviceOff' | 'outOfRange' }
+  | { kind: 'connecting' | 'ready' | 'starting' | 'stopping' | 'deviceOff' }
   | { kind: 'running'; endsAt: number; isEstimate: boolean }
   | { kind: 'waiting'; startsAt: number; isEstimate: boolean }
   | { kind: 'nightPause'; startsAt: number | null }
   | { kind: 'stopped'; cause: StopCause }
-  | { kind: 'bluetoothUnavailable'; problem: BluetoothProblem }
+  | { kind: 'outOfRange' | 'bluetoothUnavailable' }
   | { kind: 'unconfirmed'; commandName: SessionCommandName };
 
 export interface HomeInputs {
@@ -48,7 +43,7 @@ export function deriveHomeState(inputs: HomeInputs): HomeState {
   const estimate = status && !inputs.hasDeadlinePassed ? deriveCountdown(status, true) : null;
   if (estimate) return estimate;
   if (connection === 'connecting' || connection === 'outOfRange') return { kind: connection };
-  return { kind: 'bluetoothUnavailable', problem: connection };
+  return { kind: 'bluetoothUnavailable' };
 }
 
 /** True whenever a session may be running or is scheduled. */
@@ -72,12 +67,12 @@ function deriveLiveState(
   if (status.state === 'off') return { kind: 'deviceOff' };
   const countdown = deriveCountdown(status, false);
   if (countdown?.kind === 'running') return countdown;
-  if (!status.electrodeOk) return { kind: 'stopped', cause: 'electrode_off' };
-  if (status.batteryPct < MIN_START_BATTERY_PCT) return { kind: 'stopped', cause: 'low_battery' };
   if (program.sleepMode === 'none' && isInNightWindow(timeHHmm, program)) {
     return { kind: 'nightPause', startsAt: status.nextStartAt };
   }
   if (countdown) return countdown;
+  if (!status.electrodeOk) return { kind: 'stopped', cause: 'electrode_off' };
+  if (status.batteryPct < MIN_START_BATTERY_PCT) return { kind: 'stopped', cause: 'low_battery' };
   return lastEndReason === 'user_stop'
     ? { kind: 'stopped', cause: 'user_stop' }
     : { kind: 'ready' };

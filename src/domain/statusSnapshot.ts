@@ -10,7 +10,7 @@ export function toStatusSnapshot(
   receivedAt: number,
   previous: StatusSnapshot | null,
 ): StatusSnapshot {
-  function getDeadline(
+  function toDeadline(
     seconds: number | null,
     previousDeadline: number | null = null,
   ): number | null {
@@ -24,8 +24,8 @@ export function toStatusSnapshot(
   return {
     ...fields,
     receivedAt,
-    endsAt: getDeadline(fields.state === 'running' ? remainingSec : null, previous?.endsAt),
-    nextStartAt: getDeadline(fields.state === 'idle' ? nextStartSec : null, previous?.nextStartAt),
+    endsAt: toDeadline(fields.state === 'running' ? remainingSec : null, previous?.endsAt),
+    nextStartAt: toDeadline(fields.state === 'idle' ? nextStartSec : null, previous?.nextStartAt),
   };
 }
 
@@ -35,7 +35,12 @@ export function isSameStatus(first: StatusSnapshot, second: StatusSnapshot): boo
   return fieldNames.every((name) => name === 'receivedAt' || first[name] === second[name]);
 }
 
+/** The end of the running session, or else the start of the next one. */
+export function getDeadline(status: StatusSnapshot | null): number | null {
+  return status?.endsAt ?? status?.nextStartAt ?? null;
+}
+
 /** True when no session is running and none is scheduled. */
 export function isTherapyStopped(status: StatusSnapshot): boolean {
-  return status.endsAt === null && status.nextStartAt === null;
+  return getDeadline(status) === null;
 }

@@ -4,6 +4,7 @@ import { useClockValue, useToday } from './useClockValue';
 import { useDeviceState } from './useDeviceState';
 import { useSessionsOnDate } from './useSessionsOnDate';
 import { deriveHomeState, type HomeState, isStopOffered } from '../domain/homeState';
+import { getDeadline } from '../domain/statusSnapshot';
 import { toTimeHHmm } from '../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
 import { getCurrentMinuteOfDay } from '../services/currentTime';
@@ -23,7 +24,7 @@ export function useHomeState(): { state: HomeState; canStop: boolean } {
       program: selectDeviceProgram(state),
     })),
   );
-  const deadline = deviceInputs.status?.endsAt ?? deviceInputs.status?.nextStartAt ?? 0;
+  const deadline = getDeadline(deviceInputs.status) ?? 0;
   const inputs = {
     ...deviceInputs,
     lastEndReason: useSessionsOnDate(useToday()).data?.at(-1)?.endReason ?? null,

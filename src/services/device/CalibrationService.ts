@@ -9,7 +9,6 @@ import { runInBackground } from '../backgroundTask';
 import type { CommandSender } from './CommandQueue';
 import type { DeviceContext } from './deviceContext';
 import type { IntensityService } from './IntensityService';
-import type { TherapyService } from './TherapyService';
 
 const LEVEL_STEP = 2;
 const STEP_INTERVAL_MS = 2000;
@@ -23,7 +22,6 @@ export class CalibrationService {
 
   constructor(
     private readonly context: DeviceContext,
-    private readonly therapy: TherapyService,
     private readonly intensity: IntensityService,
   ) {}
 
@@ -35,7 +33,7 @@ export class CalibrationService {
     this.currentRun = run;
     this.setState({ phase: 'pulsing', confirmedLevel: null });
 
-    const isStopConfirmed = await this.therapy.stopTherapy();
+    const isStopConfirmed = await this.sendStop();
     if (this.currentRun !== run) return;
     if (!isStopConfirmed) return this.abortCalibration('linkLost');
     await this.sendPulse(LEVEL_STEP, run, this.context.commandQueue.createSender());
@@ -48,7 +46,7 @@ export class CalibrationService {
     const thresholdLevel = state.confirmedLevel;
     this.endRun({ phase: 'saving', thresholdLevel });
 
-    const isStopConfirmed = await this.therapy.stopTherapy();
+    const isStopConfirmed = await this.sendStop();
     const sendCommand = this.context.commandQueue.createSender();
     const outcome = await sendCommand(
       { name: 'writeSettings', settings: { thresholdLevel, intensityOffset: 0 } },
@@ -74,7 +72,7 @@ export class CalibrationService {
     const state = this.store.getState();
     if (state.phase !== 'pulsing') return;
     this.endRun({ phase: 'stopping' });
-    const isStopConfirmed = await this.therapy.stopTherapy();
+    const isStopConfirmed = await this.sendStop();
     this.finishAsAborted(
       { phase: 'aborted', reason, code, isStopConfirmed },
       state.confirmedLevel ?? MIN_LEVEL,
@@ -89,6 +87,11 @@ export class CalibrationService {
 
   dispose(): void {
     this.endRun({ phase: 'idle' });
+  }
+
+  /** A status reads `idle` during pulses too, so only the reply confirms that they ended. */
+  private async sendStop(): Promise<boolean> {
+    return (await this.context.commandQueue.sendStop()).kind === 'confirmed';
   }
 
   private async sendPulse(level: number, run: symbol, sendCommand: CommandSender): Promise<void> {

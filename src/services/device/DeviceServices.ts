@@ -1,3 +1,4 @@
+import { getDeadline } from '../../domain/statusSnapshot';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { DeviceStatus } from '../../schemas/deviceProtocol';
@@ -47,7 +48,7 @@ export class DeviceServices {
     this.connection = new ConnectionService(context);
     this.intensity = new IntensityService(context, this.connection);
     this.therapy = new TherapyService(context, this.connection, this.intensity);
-    this.calibration = new CalibrationService(context, this.therapy, this.intensity);
+    this.calibration = new CalibrationService(context, this.intensity);
     this.settings = new TherapySettingsService(context);
     this.electrode = new ElectrodeService(context);
     this.sessions = new SessionReader(context);
@@ -65,10 +66,7 @@ export class DeviceServices {
       crashReporter.reportError(error, 'device.restoreSession');
     });
 
-    const maintenanceTimer = setInterval(() => {
-      this.settings.requestWrite();
-      this.downloader.resumeIncompleteDownload();
-    }, MS_PER_MINUTE);
+    const maintenanceTimer = setInterval(() => this.handleMinuteTick(), MS_PER_MINUTE);
     this.subscriptions = [
       () => clearInterval(maintenanceTimer),
       deviceLink.subscribeToStatus((status) => this.connection.handleStatus(status)),
@@ -128,6 +126,16 @@ export class DeviceServices {
     this.runTask('refreshStatus', this.connection.refreshStatus());
     this.settings.requestWrite();
     this.downloader.requestDownload();
+  }
+
+  /** Recovers from a lost notification, a changed UTC offset and an interrupted download. */
+  private handleMinuteTick(): void {
+    const deadline = getDeadline(this.store.getState().status);
+    if (deadline !== null && deadline < this.context.clock.getNowMs()) {
+      this.runTask('refreshStatus', this.connection.refreshStatus());
+    }
+    this.settings.requestWrite();
+    this.downloader.resumeIncompleteDownload();
   }
 
   private async handleRecordChange(): Promise<void> {

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import { isLevelOfOffset, type LevelReport } from '../../domain/levelCheck';
+import { isTherapyStopped } from '../../domain/statusSnapshot';
 import { getMinuteOfDay } from '../../domain/timeOfDay';
+import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { intensityOffsetSchema } from '../../schemas/therapySettings';
 import { selectIsConnected } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
@@ -20,6 +22,8 @@ export class IntensityService {
   private readonly mutex = new Mutex();
   /** Changes that the device may have applied. The next running status decides. */
   private unconfirmedChanges: OffsetChange[] = [];
+  /** The latest status when a change last went unconfirmed. It may predate that change. */
+  private statusAtTimeout: StatusSnapshot | null = null;
 
   constructor(
     private readonly context: DeviceContext,
@@ -57,11 +61,16 @@ export class IntensityService {
   checkReportedLevel(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.adoptUnconfirmedChange();
+      const { store } = this.context;
+      const { status } = store.getState();
       const report = this.getLevelReport();
-      const offset = this.getStoredOffset();
-      this.context.store.setState({
-        isLevelUnexpected: report !== null && !isLevelOfOffset(report, offset),
-      });
+      if (report) {
+        if (status !== this.statusAtTimeout) this.clearUnconfirmedChanges();
+        store.setState({ isLevelUnexpected: !isLevelOfOffset(report, this.getStoredOffset()) });
+      } else if (status && isTherapyStopped(status)) {
+        // Only a Start can follow, and it writes the level first.
+        store.setState({ isLevelUnexpected: false });
+      }
     });
   }
 
@@ -85,6 +94,7 @@ export class IntensityService {
     }
     if (outcome.kind === 'unconfirmed') {
       this.unconfirmedChanges.unshift(change);
+      this.statusAtTimeout = store.getState().status;
       if ((await this.adoptUnconfirmedChange()) === change) return { kind: 'confirmed' };
       runInBackground(this.context, 'device.refreshStatus', this.connection.refreshStatus());
     }

@@ -1,0 +1,11 @@
+import { computeUtcOffsetMinutes } from './timeZoneOffset';
+
+test.each([
+  ['America/New_York', '2027-03-14T06:59:59Z', -300],
+  ['America/New_York', '2027-03-14T07:00:00Z', -240],
+  ['America/New_York', '2027-01-07T05:00:30Z', -300],
+  ['Asia/Kathmandu', '2027-01-07T12:00:00Z', 345],
+  ['UTC', '2027-01-07T00:00:00Z', 0],
+])('%s at %s is %d minutes from UTC', (timeZone, isoTime, expected) => {
+  expect(computeUtcOffsetMinutes(timeZone, Date.parse(isoTime))).toBe(expected);
+});

@@ -1,0 +1,109 @@
+import { DeviceSimulator } from '../../../test/fakes/DeviceSimulator';
+import { FakePhone } from '../../../test/fakes/FakePhone';
+import { DEFAULT_UNIT } from '../../../test/fakes/simulatedUnit';
+import { installFakeTime } from '../../../test/support/fakeTime';
+import { seedPairedUser } from '../../../test/support/seedPhone';
+import {
+  advanceMinutes,
+  advanceSeconds,
+  flushTasks,
+  startDeviceServices,
+  startPairedDevice,
+} from '../../../test/support/startDevice';
+
+installFakeTime();
+
+test('retries back off from 1 to 30 seconds', async () => {
+  const { phone, simulator } = await startPairedDevice();
+  // An empty scan takes 8 seconds, and is part of every third attempt.
+  const startMs = Date.now();
+  const attemptSeconds = [];
+  const connect = phone.deviceLink.connect.bind(phone.deviceLink);
+  phone.deviceLink.connect = (bluetoothId) => {
+    attemptSeconds.push((Date.now() - startMs) / 1000);
+    return connect(bluetoothId);
+  };
+
+  simulator.setInRange(false);
+  await advanceSeconds(140);
+
+  expect(attemptSeconds).toEqual([1, 3, 7, 23, 39, 69, 107, 137]);
+});
+
+test('the foreground reconnects without waiting for the backoff', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  simulator.setInRange(false);
+  await advanceSeconds(110);
+  simulator.setInRange(true);
+
+  phone.lifecycle.enterForeground();
+  await flushTasks();
+
+  expect(device.store.getState().connection).toBe('connected');
+});
+
+test('switching Bluetooth on reconnects at once', async () => {
+  const { device, phone } = await startPairedDevice();
+  phone.deviceLink.setBluetoothState('off');
+  await advanceMinutes(5);
+
+  phone.deviceLink.setBluetoothState('ready');
+  await flushTasks();
+
+  expect(device.store.getState().connection).toBe('connected');
+});
+
+test('a link that does not answer a status request counts as lost', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  simulator.injectFault('getStatus', 'ignore');
+
+  phone.lifecycle.enterForeground();
+  await advanceSeconds(5);
+
+  expect(device.store.getState().connection).toBe('outOfRange');
+});
+
+test('a missed end-of-session notification is recovered by a status request', async () => {
+  const { device, simulator } = await startPairedDevice();
+  await device.therapy.startTherapy();
+  jest.setSystemTime(Date.now() + 60 * 60_000);
+  simulator.advanceToNow({ isStatusDropped: true });
+
+  await advanceMinutes(1);
+
+  expect(device.store.getState().status.state).toBe('idle');
+});
+
+describe('when the stored Bluetooth id belongs to another unit', () => {
+  async function startBesideOtherUnit() {
+    const phone = new FakePhone();
+    const otherUnit = new DeviceSimulator(phone.clock, { ...DEFAULT_UNIT, serial: 'SM-000001' });
+    const pairedUnit = new DeviceSimulator(phone.clock, { ...DEFAULT_UNIT, bluetoothId: 'new-id' });
+    phone.deviceLink.simulators.splice(0, 1, otherUnit, pairedUnit);
+    await seedPairedUser(phone);
+    const device = await startDeviceServices(phone);
+    await advanceSeconds(10);
+    return { device, otherUnit };
+  }
+
+  test('the paired unit is found by its serial', async () => {
+    const { device } = await startBesideOtherUnit();
+
+    expect(device.store.getState().connection).toBe('connected');
+  });
+
+  test('the other unit receives no request', async () => {
+    const { otherUnit } = await startBesideOtherUnit();
+
+    expect(otherUnit.receivedRequests).toEqual([]);
+  });
+});
+
+test('disposing leaves no timer', async () => {
+  const { device, simulator } = await startPairedDevice();
+  simulator.setInRange(false);
+
+  await device.dispose();
+
+  expect(jest.getTimerCount()).toBe(0);
+});

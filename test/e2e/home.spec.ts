@@ -1,0 +1,109 @@
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from './support/AppDriver';
+import { test } from './support/fixtures';
+import { runWithDoubledType, setPhoneSize } from './support/screenChecks';
+
+/** Waits until the press can no longer be taken for the second tap of a double tap. */
+async function pressSessionButton(app: AppDriver, name: string) {
+  await app.page.waitForTimeout(600);
+  await app.pressButton(name);
+}
+
+test('a session by day', async ({ app, page }) => {
+  await app.openWithHistory(30);
+  await app.expectText(/^Connected$/);
+  await app.inspectScreen('home-ready');
+
+  await pressSessionButton(app, 'Start');
+  await app.expectText('Therapy on');
+  await app.pressButton('Increase intensity');
+  await app.pressButton('Increase intensity');
+  await app.expectText('Level 56');
+  await app.runDevControl('Skip 10 minutes');
+  await app.inspectScreen('home-running');
+
+  const slider = app.getControl('slider', 'Intensity');
+  await slider.click({ position: { x: (await slider.boundingBox()).width - 10, y: 24 } });
+  await app.expectText('Raise to +10?');
+  await app.inspectScreen('home-large-increase');
+  await app.pressButton('Cancel');
+
+  await setPhoneSize(page, 'small');
+  await page.getByRole('heading', { name: 'Good morning' }).scrollIntoViewIfNeeded();
+  await runWithDoubledType(page, () =>
+    expect(app.getControl('button', 'Stop')).toBeInViewport({ ratio: 1 }),
+  );
+  await setPhoneSize(page, 'large');
+
+  await app.runDevControl('Change level from another phone');
+  await app.expectText(/Tap Stop, then Start/);
+  await app.inspectScreen('home-unexpected-level');
+
+  await app.runDevControl('Out of range');
+  await app.expectText(/^Estimate$/);
+  await app.inspectScreen('home-estimate');
+  await pressSessionButton(app, 'Stop');
+  await app.expectText('Stop was not confirmed');
+  await app.inspectScreen('home-stop-unconfirmed');
+
+  await app.runDevControl('Back in range');
+  await app.expectText('Therapy did not stop');
+  await pressSessionButton(app, 'Stop');
+  await app.expectText('No session starts until you tap Start');
+  await app.inspectScreen('home-stopped');
+});
+
+test('the night modes', async ({ app }) => {
+  async function chooseSleepMode(name: string) {
+    await app.pressButton('Therapy settings');
+    await app.getControl('radio', name).click();
+    await app.pressButton('Back');
+  }
+
+  await app.openWithHistory(30, '2027-01-07T21:42:00-06:00');
+  await app.expectText(/^Connected$/);
+  await chooseSleepMode('Low-intensity night');
+  await pressSessionButton(app, 'Start');
+  await app.expectText('Therapy on');
+  await app.runDevControl('Skip 1 hour');
+  await app.runDevControl('Skip 10 minutes');
+  await app.expectText('Low-intensity night until 6:00 AM');
+  await app.inspectScreen('home-waiting');
+
+  await chooseSleepMode('No therapy at night');
+  await app.expectText('Night pause');
+  await app.inspectScreen('home-night-pause');
+  await pressSessionButton(app, 'Start');
+  await app.expectText(/available again at 6:00 AM/);
+  await app.inspectScreen('home-start-blocked');
+});
+
+test('the battery, the electrode and a device that is not ready', async ({ app }) => {
+  await app.openWithHistory(0, '2027-01-07T15:10:00-06:00');
+  await app.runDevControl('Battery 8%');
+  await app.expectText('Battery low');
+  await app.inspectScreen('home-low-battery');
+  await app.pressButton('Battery 8%');
+  await app.inspectScreen('home-battery-sheet');
+  await app.pressButton('Close');
+  await app.runDevControl('Battery 80%');
+
+  for (const [control, text, name] of [
+    ['Electrode off', 'No contact', 'home-no-contact'],
+    ['Device off', 'Switch it on with its own button', 'home-device-off'],
+    ['Out of range', 'Your device is out of range', 'home-out-of-range'],
+    ['Deny Bluetooth permission', 'Allow Bluetooth', 'home-bluetooth-denied'],
+  ]) {
+    await app.runDevControl(control);
+    await app.expectText(text);
+    await app.inspectScreen(name);
+  }
+
+  await app.runDevControl('Electrode worn');
+  await app.pressButton(/^Electrode,/);
+  await app.inspectScreen('home-electrode-sheet');
+  await app.pressButton('Replaced electrode');
+  await app.expectText('Counter reset');
+  await app.inspectScreen('home-electrode-replaced');
+});
