@@ -24,12 +24,7 @@ export class FakeNotifier implements Notifier {
   }
 
   async schedule(timeHHmm: string, firstDate?: LocalDate): Promise<void> {
-    this.occurrences = listReminderOccurrences({
-      timeHHmm,
-      firstDate,
-      nowMs: this.clock.getNowMs(),
-      timeZone: this.clock,
-    });
+    this.occurrences = listReminderOccurrences(this.clock, timeHHmm, firstDate);
   }
 
   async cancel(): Promise<void> {

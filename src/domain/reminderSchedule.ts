@@ -13,23 +13,16 @@ export interface ReminderOccurrence {
   fireAtMs: number;
 }
 
-interface TimeZoneRules {
+interface TimeSource {
+  getNowMs(): number;
   getUtcOffsetMinutes(instantMs: number): number;
 }
 
-interface ReminderQuery {
-  timeHHmm: string;
-  /** The earliest day that gets a reminder. The default is today. */
-  firstDate?: LocalDate;
-  nowMs: number;
-  timeZone: TimeZoneRules;
-}
-
 /** A time that daylight saving repeats resolves to its first instant; a skipped one moves forward. */
-function getInstantOfLocalTime(date: LocalDate, timeHHmm: string, timeZone: TimeZoneRules): number {
+function getInstantOfLocalTime(date: LocalDate, timeHHmm: string, timeSource: TimeSource): number {
   const localMs = toDayNumber(date) * MS_PER_DAY + parseTimeHHmm(timeHHmm) * MS_PER_MINUTE;
   const applyOffsetAt = (instantMs: number): number =>
-    localMs - timeZone.getUtcOffsetMinutes(instantMs) * MS_PER_MINUTE;
+    localMs - timeSource.getUtcOffsetMinutes(instantMs) * MS_PER_MINUTE;
   const withEarlierOffsetMs = applyOffsetAt(localMs - MS_PER_DAY);
   const candidates = [withEarlierOffsetMs, applyOffsetAt(localMs + MS_PER_DAY)];
   return (
@@ -37,13 +30,17 @@ function getInstantOfLocalTime(date: LocalDate, timeHHmm: string, timeZone: Time
   );
 }
 
-/** The next 30 daily reminders, each at the local `timeHHmm` of its own day and after `nowMs`. */
-export function listReminderOccurrences(query: ReminderQuery): ReminderOccurrence[] {
-  const { timeHHmm, firstDate, nowMs, timeZone } = query;
-  const today = getLocalDate(nowMs, timeZone.getUtcOffsetMinutes(nowMs));
+/** The next 30 daily reminders, each at the local `timeHHmm` of its day and none before `firstDate`. */
+export function listReminderOccurrences(
+  timeSource: TimeSource,
+  timeHHmm: string,
+  firstDate?: LocalDate,
+): ReminderOccurrence[] {
+  const nowMs = timeSource.getNowMs();
+  const today = getLocalDate(nowMs, timeSource.getUtcOffsetMinutes(nowMs));
   const startDate = firstDate !== undefined && firstDate > today ? firstDate : today;
   return Array.from({ length: SCHEDULED_DAY_COUNT + 1 }, (_, index) => addDays(startDate, index))
-    .map((dueDate) => ({ dueDate, fireAtMs: getInstantOfLocalTime(dueDate, timeHHmm, timeZone) }))
+    .map((dueDate) => ({ dueDate, fireAtMs: getInstantOfLocalTime(dueDate, timeHHmm, timeSource) }))
     .filter(({ fireAtMs }) => fireAtMs > nowMs)
     .slice(0, SCHEDULED_DAY_COUNT);
 }
