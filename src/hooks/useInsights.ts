@@ -1,0 +1,16 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useToday } from './useClockValue';
+import { useUserServices } from '../contexts/ServicesContext';
+import { getHistoryRange } from '../domain/historyRange';
+import type { Insights } from '../domain/insights';
+
+export function useInsights(): UseQueryResult<Insights> {
+  const { insights } = useUserServices();
+  const today = useToday();
+  return useQuery({
+    queryKey: ['insights', today],
+    queryFn: () => insights.getInsights(getHistoryRange(today)),
+    meta: { tables: ['severityEntries', 'therapySessions', 'weatherSnapshots'] },
+  });
+}
