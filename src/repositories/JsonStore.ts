@@ -1,54 +1,68 @@
+import { QUARANTINE_KEY_PREFIX } from './storageKeys';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
 import { ListenerSet } from '../ports/subscription';
 
+interface JsonStoreOptions {
+  keyPrefix: string;
+  createUuid: () => string;
+  /** Resolves to the array that replaces the unparsable value of `key`. */
+  recoverValue: (key: string) => Promise<readonly unknown[]>;
+}
+
 /**
  * JSON arrays under one key prefix, cached after the first read. Callers serialize access with
- * their lock and never mutate a returned array.
+ * their lock and never mutate a returned item.
  */
 export class JsonStore {
-  /** Emits the key of each value that was moved to quarantine. */
-  readonly quarantineListeners = new ListenerSet<string>();
+  /** Fires after a value has been moved to quarantine. */
+  readonly quarantineListeners = new ListenerSet();
   private readonly cache = new Map<string, readonly unknown[]>();
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly keyPrefix: string,
-    private readonly createUuid: () => string,
+    private readonly options: JsonStoreOptions,
   ) {}
 
   /** Concatenates the arrays of `keys`, in order. */
   async readArrays<Item>(keys: readonly string[]): Promise<Item[]> {
+    const { keyPrefix } = this.options;
     const uncachedKeys = keys.filter((key) => !this.cache.has(key));
     if (uncachedKeys.length > 0) {
       const textByKey = new Map(
-        await this.storage.multiGet(uncachedKeys.map((key) => this.keyPrefix + key)),
+        await this.storage.multiGet(uncachedKeys.map((key) => keyPrefix + key)),
       );
       for (const key of uncachedKeys) {
-        const text = textByKey.get(this.keyPrefix + key) ?? '[]';
-        this.cache.set(key, parseArray(text) ?? (await this.quarantineValue(key, text)));
+        const text = textByKey.get(keyPrefix + key) ?? '[]';
+        const items = parseArray(text);
+        if (items) this.cache.set(key, items);
+        else await this.quarantineValue(key, text);
       }
     }
     return ([] as Item[]).concat(...keys.map((key) => this.cache.get(key) as Item[]));
   }
 
   async writeArray(key: string, items: readonly unknown[]): Promise<void> {
-    if (items.length === 0) await this.storage.removeItem(this.keyPrefix + key);
-    else await this.storage.setItem(this.keyPrefix + key, JSON.stringify(items));
+    const storageKey = this.options.keyPrefix + key;
+    if (items.length === 0) await this.storage.removeItem(storageKey);
+    else await this.storage.setItem(storageKey, JSON.stringify(items));
     this.cache.set(key, items);
   }
 
+  /** Scans every key of the storage. */
   async listKeys(prefix: string): Promise<string[]> {
+    const { keyPrefix } = this.options;
     return (await this.storage.getAllKeys())
-      .filter((key) => key.startsWith(this.keyPrefix + prefix))
-      .map((key) => key.slice(this.keyPrefix.length))
+      .filter((key) => key.startsWith(keyPrefix + prefix))
+      .map((key) => key.slice(keyPrefix.length))
       .sort();
   }
 
-  private async quarantineValue(key: string, text: string): Promise<[]> {
-    await this.storage.setItem(`${this.keyPrefix}quarantine/${key}/${this.createUuid()}`, text);
-    await this.storage.removeItem(this.keyPrefix + key);
-    this.quarantineListeners.emit(key);
-    return [];
+  /** `key` is replaced last, so an interrupted recovery runs again at the next read. */
+  private async quarantineValue(key: string, text: string): Promise<void> {
+    const { keyPrefix, createUuid, recoverValue } = this.options;
+    await this.storage.setItem(`${keyPrefix}${QUARANTINE_KEY_PREFIX}${key}/${createUuid()}`, text);
+    await this.writeArray(key, await recoverValue(key));
+    this.quarantineListeners.emit();
   }
 }
 

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { VALUES_KEY_PREFIX } from './storageKeys';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
 
 export interface LocalValueDefinition<Value> {
@@ -32,6 +33,6 @@ export class LocalValueRepository {
   }
 
   private getKey(name: string): string {
-    return `${this.keyPrefix}values/${name}`;
+    return `${this.keyPrefix}${VALUES_KEY_PREFIX}${name}`;
   }
 }

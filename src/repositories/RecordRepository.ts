@@ -1,16 +1,17 @@
-import { group } from 'd3-array';
-
 import { createDateRangeFilters } from './dateRangeFilters';
 import {
+  DELETIONS_PARTITION,
+  getPartition,
   getPartitionDate,
-  getPartitionName,
+  groupByPartition,
   isHistoryTable,
   listPartitionsInRange,
   type RecordDraft,
   SMALL_TABLE_PARTITION_NAME,
 } from './partitions';
-import { getRecordsKey, type Partition } from './storageKeys';
+import { getRecordsKey } from './storageKeys';
 import type { UserDatabase } from './UserDatabase';
+import { isDeleted } from '../domain/conflictResolution';
 import type { Clock } from '../ports/Clock';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Deletion } from '../schemas/deletion';
@@ -27,11 +28,9 @@ import type { TherapySession } from '../schemas/therapySession';
 /** Returns the fields to change, given the stored record. It runs under the lock. */
 type RecordUpdater<T extends TableName> = (record: RecordByTable[T]) => Partial<RecordByTable[T]>;
 
-const DELETIONS: Partition<'deletions'> = { table: 'deletions', name: SMALL_TABLE_PARTITION_NAME };
-
 /**
- * Reads and writes one user's records. Every write is validated, and rejects if validation or
- * storage fails. A queue item is always written before its record.
+ * Reads and writes one user's records. A write rejects if validation or storage fails; a read
+ * does not validate. A queue item is always written before its record.
  */
 export class RecordRepository {
   constructor(
@@ -104,17 +103,23 @@ export class RecordRepository {
     });
   }
 
-  /** Stores and queues the validated `records` whose ids are new, keeping their `updatedAt`. */
+  /**
+   * Stores and queues the `records` that are neither stored nor deleted, keeping their
+   * `updatedAt`. The caller validates them.
+   */
   insertMissingRecords<T extends TableName>(
     table: T,
     records: readonly RecordByTable[T][],
   ): Promise<void> {
-    const recordsByPartition = group(records, (record) => getPartition(table, record).name);
+    const recordsByPartition = groupByPartition(records, (record) => getPartition(table, record));
     return this.database.runExclusive(async () => {
-      for (const [name, candidates] of recordsByPartition) {
-        const partition = { table, name };
+      const deletionsById = await this.database.readPartition(DELETIONS_PARTITION);
+      for (const [partition, candidates] of recordsByPartition) {
         const recordsById = await this.database.readPartition(partition);
-        const missingRecords = candidates.filter((record) => !recordsById.has(record.id));
+        const missingRecords = candidates.filter(
+          (record) =>
+            !recordsById.has(record.id) && !isDeleted(record, deletionsById.get(record.id)),
+        );
         if (missingRecords.length === 0) continue;
         for (const record of missingRecords) recordsById.set(record.id, record);
         const missingIds = missingRecords.map((record) => record.id);
@@ -148,9 +153,12 @@ export class RecordRepository {
       const recordsById = await this.database.readPartition(partition);
       const updatedAt = await this.getNextUpdatedAt(record.id, recordsById.get(record.id));
       const deletion = { id: record.id, table, date: getPartitionDate(table, record), updatedAt };
-      const deletionsById = await this.database.readPartition(DELETIONS);
+      const deletionsById = await this.database.readPartition(DELETIONS_PARTITION);
       await this.database.queue.enqueueRecords(partition, [record.id], 'delete');
-      await this.database.writePartition(DELETIONS, deletionsById.set(record.id, deletion));
+      await this.database.writePartition(
+        DELETIONS_PARTITION,
+        deletionsById.set(record.id, deletion),
+      );
       recordsById.delete(record.id);
       await this.database.writePartition(partition, recordsById);
     });
@@ -182,12 +190,8 @@ export class RecordRepository {
 
   /** Later than the stored record and than its deletion, even if the clock was set back. */
   private async getNextUpdatedAt(id: string, stored?: { updatedAt: number }): Promise<number> {
-    const deletion = (await this.database.readPartition(DELETIONS)).get(id);
+    const deletion = (await this.database.readPartition(DELETIONS_PARTITION)).get(id);
     const previousUpdatedAt = Math.max(stored?.updatedAt ?? 0, deletion?.updatedAt ?? 0);
     return Math.max(this.clock.getNowMs(), previousUpdatedAt + 1);
   }
-}
-
-function getPartition<T extends TableName>(table: T, record: RecordDraft<T>): Partition<T> {
-  return { table, name: getPartitionName(getPartitionDate(table, record)) };
 }

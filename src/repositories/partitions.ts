@@ -1,11 +1,19 @@
-import type { Partition } from './storageKeys';
+import { groups } from 'd3-array';
+
+import { getRecordsKey, parsePartitionKey, type Partition } from './storageKeys';
 import { addDays, getLocalDate, getMonthStart } from '../domain/localDate';
+import type { Deletion } from '../schemas/deletion';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 import type { HistoryTableName, RecordByTable, TableName } from '../schemas/tables';
 
 export type RecordDraft<T extends TableName> = Omit<RecordByTable[T], 'updatedAt'> & { id: string };
 
 export const SMALL_TABLE_PARTITION_NAME = 'all';
+
+export const DELETIONS_PARTITION: Partition<'deletions'> = {
+  table: 'deletions',
+  name: SMALL_TABLE_PARTITION_NAME,
+};
 
 // Instants are partitioned by their UTC date, so that a record's partition does not depend on
 // its utcOffsetMinutes.
@@ -20,7 +28,7 @@ export function isHistoryTable(table: TableName): table is HistoryTableName {
   return table in PARTITION_DATE_GETTERS;
 }
 
-export function getPartitionName(date: LocalDate | null): string {
+function getPartitionName(date: LocalDate | null): string {
   return date === null ? SMALL_TABLE_PARTITION_NAME : date.slice(0, 7);
 }
 
@@ -29,6 +37,24 @@ export function getPartitionDate<T extends TableName>(
   record: RecordDraft<T>,
 ): LocalDate | null {
   return PARTITION_DATE_GETTERS[table]?.(record) ?? null;
+}
+
+export function getPartition<T extends TableName>(table: T, record: RecordDraft<T>): Partition<T> {
+  return { table, name: getPartitionName(getPartitionDate(table, record)) };
+}
+
+export function getDeletedRecordPartition({ table, date }: Deletion): Partition {
+  return { table, name: getPartitionName(date) };
+}
+
+export function groupByPartition<Item, T extends TableName>(
+  items: readonly Item[],
+  getItemPartition: (item: Item) => Partition<T>,
+): [Partition<T>, Item[]][] {
+  return groups(items, (item) => getRecordsKey(getItemPartition(item))).map(([key, members]) => [
+    parsePartitionKey(key) as Partition<T>,
+    members,
+  ]);
 }
 
 /** The margins cover UTC offsets and a session that began on the day before `range`. */

@@ -24,6 +24,6 @@ export function createUserContext(adapters: Adapters, uid: string): UserContext 
     userId: getProfileId(uid),
     database,
     records: new RecordRepository(database, adapters.clock),
-    localValues: new LocalValueRepository(adapters.storage, getUserKeyPrefix(uid)),
+    localValues: new LocalValueRepository(database.storage, getUserKeyPrefix(uid)),
   };
 }

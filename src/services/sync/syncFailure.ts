@@ -1,0 +1,24 @@
+import { TimeoutError } from 'p-timeout';
+
+import { RequestCancelledError } from './RequestRunner';
+import type { SyncContext } from './syncContext';
+import { CloudStoreError } from '../../ports/CloudStore';
+import type { SyncFailure } from '../../schemas/syncQueueItem';
+
+export function isPermissionDenied(error: unknown): boolean {
+  return error instanceof CloudStoreError && error.code === 'permission-denied';
+}
+
+/** Classifies `error`, and reports it unless the network explains it. Null for a cancellation. */
+export function handleSyncError(
+  { crashReporter }: SyncContext,
+  error: unknown,
+  operation: string,
+): SyncFailure | null {
+  if (error instanceof RequestCancelledError) return null;
+  if (error instanceof TimeoutError) return 'timeout';
+  if (isPermissionDenied(error)) return 'unauthorized';
+  if (error instanceof CloudStoreError) return 'unavailable';
+  crashReporter.reportError(error, operation);
+  return 'internal';
+}
