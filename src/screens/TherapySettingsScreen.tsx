@@ -1,7 +1,48 @@
 import type { ReactElement } from 'react';
 
+import { ConfirmationBar } from '../components/therapySettings/ConfirmationBar';
+import { DayPreviewCard } from '../components/therapySettings/DayPreviewCard';
+import { DayPreviewTiles } from '../components/therapySettings/DayPreviewTiles';
+import { PatternCard } from '../components/therapySettings/PatternCard';
+import { SessionTimingCard } from '../components/therapySettings/SessionTimingCard';
+import { SleepModeCard } from '../components/therapySettings/SleepModeCard';
+import { Card } from '../components/ui/Card';
+import { SwitchRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
+import { useDeviceState } from '../hooks/useDeviceState';
+import { useTherapySettings } from '../hooks/useTherapySettings';
+import { getText } from '../locales';
+import type { StackScreenProps } from '../navigation/routes';
+import { selectIsConnected } from '../stores/deviceStore';
 
-export function TherapySettingsScreen(): ReactElement {
-  return <Screen title="TherapySettings">{null}</Screen>;
+export function TherapySettingsScreen({
+  navigation,
+}: StackScreenProps<'TherapySettings'>): ReactElement | null {
+  const { settings, editSettings, adjustGap } = useTherapySettings();
+  const isConnected = useDeviceState(selectIsConnected);
+  if (!settings) return null;
+
+  return (
+    <Screen
+      title={getText('therapySettings.title')}
+      subtitle={getText(isConnected ? 'therapySettings.connected' : 'therapySettings.notConnected')}
+      onBack={() => navigation.goBack()}
+      footer={<ConfirmationBar program={settings} />}
+    >
+      <PatternCard program={settings} onEdit={editSettings} />
+      <SleepModeCard program={settings} onEdit={editSettings} />
+      <DayPreviewCard program={settings} />
+      <SessionTimingCard program={settings} onEdit={editSettings} onAdjustGap={adjustGap} />
+      <DayPreviewTiles program={settings} />
+      <Card>
+        <SwitchRow
+          icon="cloud"
+          title={getText('therapySettings.weather.title')}
+          subtitle={getText('therapySettings.weather.subtitle')}
+          isOn={settings.weatherAdjust}
+          onChange={(weatherAdjust) => editSettings({ weatherAdjust })}
+        />
+      </Card>
+    </Screen>
+  );
 }

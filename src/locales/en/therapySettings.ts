@@ -1,1 +1,61 @@
-export const therapySettings = {};
+export const therapySettings = {
+  title: 'Therapy settings',
+  connected: 'Device connected',
+  notConnected: 'Device not connected',
+  pattern: {
+    label: 'Pattern',
+    standard: 'A steady, even tingle.',
+    pulse: 'Short bursts with pauses between them.',
+    modulated: 'A tingle that swells and fades, like waves.',
+  },
+  sleepMode: {
+    label: 'Sleep mode',
+    off: 'Same therapy day and night',
+    low: 'Gentler therapy while you sleep',
+    none: 'No sessions start overnight',
+  },
+  night: {
+    nightStart: 'Night starts',
+    nightEnd: 'Night ends',
+    buttonLabel: '%{name} at %{time}',
+    to: 'to',
+    equalTimes: 'The night cannot start and end at the same time. Choose another time.',
+  },
+  sessions: {
+    label: 'Sessions',
+    length: 'Session length',
+    minutes: '%{minutes} minutes',
+    lengthHint: 'A new length applies from the next session.',
+    gap: 'Auto-restart gap',
+    gapHint:
+      'After a full session, your device rests this long and then starts the next by itself.',
+  },
+  preview: {
+    label: 'A day with these settings',
+    summary: 'Up to %{sessions} of %{minutes} minutes',
+    stripLabel: '%{summary}. Night from %{nightStart} to %{nightEnd}.',
+    legend: { session: 'Session', lowSession: 'Gentler', night: 'Night' },
+    therapy: 'Therapy a day',
+    therapyDetail: 'If worn all day',
+    night: 'Of that, at night',
+    nightNone: 'None',
+    nightDetail: { off: 'At full level', low: 'At %{percent} level', none: 'No new sessions' },
+    charge: 'A charge lasts',
+    electrode: 'An electrode lasts',
+    estimate: 'Estimated',
+  },
+  weather: {
+    title: 'Weather adjustment',
+    subtitle: 'Offers +2 intensity when air pressure drops. Nothing changes until you tap Apply.',
+  },
+  confirmation: {
+    confirmed: {
+      title: 'Confirmed by your device',
+      detail: 'Each change is saved as you make it.',
+    },
+    saving: { title: 'Saving to your device…', detail: 'Waiting for it to confirm.' },
+    waiting: { title: 'Not on device yet', detail: 'Saved. It is sent when you reconnect.' },
+    rejected: { title: 'Device did not accept' },
+    unconfirmed: { title: 'Device did not answer' },
+  },
+};

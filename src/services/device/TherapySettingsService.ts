@@ -1,51 +1,63 @@
+import type { DeviceContext } from './deviceContext';
+import { getConfirmedProgramValue } from './deviceValues';
+import { clampNumber } from '../../domain/numbers';
 import { isProgramPending, isSameProgram } from '../../domain/therapyProgram';
 import {
+  MAX_GAP_MINUTES,
+  MIN_GAP_MINUTES,
   type TherapyProgram,
   therapyProgramSchema,
   type TherapySettings,
 } from '../../schemas/therapySettings';
 import { selectIsConnected } from '../../stores/deviceStore';
+import { createSettingsEditStore, type SettingsEdit } from '../../stores/settingsEditStore';
 import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
-import type { DeviceContext } from './deviceContext';
-import { getConfirmedProgramValue } from './deviceValues';
-
-export type SettingsEdit = Partial<TherapyProgram & Pick<TherapySettings, 'weatherAdjust'>>;
 
 /** Saves edits of the Therapy settings screen, and writes them and the time to the device. */
 export class TherapySettingsService {
+  readonly editStore = createSettingsEditStore();
   private readonly task = new CoalescingTask(() => this.writePendingSettings());
   /** Null until the device confirms the time on this connection. */
   private confirmedUtcOffsetMinutes: number | null = null;
-  /** The `updatedAt` of settings whose write failed. They wait for a retry or a reconnect. */
-  private failedUpdatedAt: number | null = null;
+  /** The program whose write failed. It waits for a retry or a reconnect. */
+  private failedProgram: TherapyProgram | null = null;
 
   constructor(private readonly context: DeviceContext) {}
 
-  /** Resolves once the edit is stored on the phone. An invalid edit rejects with a `ZodError`. */
+  /**
+   * Publishes `edit` to `editStore` synchronously, and resolves once it is stored on the phone.
+   * An invalid edit rejects with a `ZodError`.
+   */
   async editSettings(edit: SettingsEdit): Promise<void> {
-    const { pairedDeviceTracker, records, store } = this.context;
-    const { device, settings } = await pairedDeviceTracker.requirePairedDevice();
-    // Restored settings were confirmed to another phone. Home describes them until this edit is.
-    if (settings.syncedToDevice && store.getState().confirmedProgram === null) {
-      const saving = this.setConfirmedProgram(device.id, therapyProgramSchema.parse(settings));
-      runInBackground(this.context, 'device.saveConfirmedProgram', saving);
+    const unsavedEdit = { ...this.editStore.getState().unsavedEdit, ...edit };
+    this.editStore.setState({ unsavedEdit });
+    try {
+      await this.saveEdit(edit);
+    } finally {
+      const isLatestEdit = this.editStore.getState().unsavedEdit === unsavedEdit;
+      if (isLatestEdit) this.editStore.setState({ unsavedEdit: {} });
     }
-    await records.updateRecord('therapySettings', device.id, (stored) => ({
-      ...edit,
-      syncedToDevice: stored.syncedToDevice && isSameProgram(stored, { ...stored, ...edit }),
-    }));
-    await pairedDeviceTracker.reloadPairedDevice();
+  }
+
+  /** Adds to the latest gap, saved or not, so that each of several quick taps counts. */
+  async adjustGap(deltaMinutes: number): Promise<void> {
+    const { paired } = this.context.store.getState();
+    if (!paired) return;
+    const { gapMinutes } = { ...paired.settings, ...this.editStore.getState().unsavedEdit };
+    await this.editSettings({
+      gapMinutes: clampNumber(gapMinutes + deltaMinutes, MIN_GAP_MINUTES, MAX_GAP_MINUTES),
+    });
   }
 
   retryWrite(): void {
-    this.failedUpdatedAt = null;
+    this.clearFailure();
     this.requestWrite();
   }
 
   handleConnect(): Promise<void> {
     this.confirmedUtcOffsetMinutes = null;
-    this.failedUpdatedAt = null;
+    this.clearFailure();
     return this.task.requestRun();
   }
 
@@ -54,15 +66,33 @@ export class TherapySettingsService {
     runInBackground(this.context, 'device.writeSettings', this.task.requestRun());
   }
 
+  private async saveEdit(edit: SettingsEdit): Promise<void> {
+    const { pairedDeviceTracker, records, store } = this.context;
+    const { settings } = await pairedDeviceTracker.requirePairedDevice();
+    // Restored settings were confirmed to another phone. Home describes them until this edit is.
+    if (settings.syncedToDevice && store.getState().confirmedProgram === null) {
+      runInBackground(
+        this.context,
+        'device.saveConfirmedProgram',
+        this.saveConfirmedProgram(settings),
+      );
+    }
+    await this.insertIfMissing(settings);
+    await records.updateRecord('therapySettings', settings.id, (stored) => ({
+      ...edit,
+      syncedToDevice: stored.syncedToDevice && isSameProgram(stored, { ...stored, ...edit }),
+    }));
+    await pairedDeviceTracker.reloadPairedDevice();
+  }
+
   private async writePendingSettings(): Promise<void> {
     const { clock, commandQueue, store } = this.context;
     const state = store.getState();
     if (!state.paired || !selectIsConnected(state)) return;
 
     const { settings } = state.paired;
-    const hasEdit =
-      isProgramPending(settings, state.confirmedProgram) &&
-      settings.updatedAt !== this.failedUpdatedAt;
+    const hasFailed = this.failedProgram !== null && isSameProgram(settings, this.failedProgram);
+    const hasEdit = isProgramPending(settings, state.confirmedProgram) && !hasFailed;
     // Parsing drops every field outside the program, the offset included.
     const program = hasEdit ? therapyProgramSchema.parse(settings) : null;
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(clock.getNowMs());
@@ -79,25 +109,38 @@ export class TherapySettingsService {
     if (isConfirmed) this.confirmedUtcOffsetMinutes = utcOffsetMinutes;
     if (!program) return;
 
+    this.failedProgram = isConfirmed ? null : program;
     try {
-      if (isConfirmed) await this.handleConfirmation(settings.deviceId, program);
-      else this.failedUpdatedAt = settings.updatedAt;
+      if (isConfirmed) await this.handleConfirmation(settings);
     } finally {
       store.setState({ settingsWrite: outcome ?? { kind: 'none' } });
     }
   }
 
-  private async handleConfirmation(deviceId: string, program: TherapyProgram): Promise<void> {
+  private async handleConfirmation(settings: TherapySettings): Promise<void> {
     const { pairedDeviceTracker, records } = this.context;
-    await this.setConfirmedProgram(deviceId, program);
-    await records.updateReadings('therapySettings', deviceId, (stored) => ({
-      syncedToDevice: isSameProgram(stored, program),
+    await this.saveConfirmedProgram(settings);
+    await this.insertIfMissing(settings);
+    await records.updateReadings('therapySettings', settings.id, (stored) => ({
+      syncedToDevice: isSameProgram(stored, settings),
     }));
     await pairedDeviceTracker.reloadPairedDevice();
   }
 
-  private setConfirmedProgram(deviceId: string, program: TherapyProgram): Promise<void> {
-    this.context.store.setState({ confirmedProgram: program });
-    return this.context.localValues.writeValue(getConfirmedProgramValue(deviceId), program);
+  /** A backup can hold a device without its settings. The defaults then have `updatedAt` 0. */
+  private insertIfMissing(settings: TherapySettings): Promise<void> {
+    return this.context.records.insertMissingRecords('therapySettings', [settings]);
+  }
+
+  private saveConfirmedProgram(settings: TherapySettings): Promise<void> {
+    const { localValues, store } = this.context;
+    const confirmedProgram = therapyProgramSchema.parse(settings);
+    store.setState({ confirmedProgram });
+    return localValues.writeValue(getConfirmedProgramValue(settings.deviceId), confirmedProgram);
+  }
+
+  private clearFailure(): void {
+    this.failedProgram = null;
+    this.context.store.setState({ settingsWrite: { kind: 'none' } });
   }
 }

@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useUserServices } from '../../contexts/ServicesContext';
+import { useProgramConfirmation } from '../../hooks/useTherapySettings';
+import { getText } from '../../locales';
+import type { TherapyProgram } from '../../schemas/therapySettings';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconCircle } from '../ui/IconCircle';
+import { TONE_COLORS } from '../ui/tones';
+
+const APPEARANCES = {
+  confirmed: { icon: 'check', tone: 'success' },
+  saving: { icon: 'bluetooth', tone: 'primary' },
+  waiting: { icon: 'clock', tone: 'warning' },
+  rejected: { icon: 'alert-circle', tone: 'danger' },
+  unconfirmed: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+/** The screen's footer: whether the device runs by `program`. */
+export function ConfirmationBar({ program }: { program: TherapyProgram }): ReactElement {
+  const { device } = useUserServices();
+  const confirmation = useProgramConfirmation(program);
+  const isNarrowLayout = useIsNarrowLayout();
+  // The bar never shrinks, because that would move content that is scrolled to its end.
+  const [minHeight, setMinHeight] = useState(MIN_TOUCH_SIZE);
+  const { icon, tone } = APPEARANCES[confirmation.kind];
+  const title = getText(`therapySettings.confirmation.${confirmation.kind}.title`);
+  const hasFailed = 'code' in confirmation;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
+  }, [title]);
+
+  return (
+    <View
+      className="flex-row items-center gap-3"
+      style={{ minHeight }}
+      onLayout={(event) => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
+    >
+      {!isNarrowLayout && <IconCircle icon={icon} tone={tone} size={40} />}
+      <View accessible role="status" className="flex-1">
+        <AppText variant="subtitle" weight="bold" color={TONE_COLORS[tone].foreground}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {hasFailed
+            ? getText('common.deviceCode', { code: confirmation.code })
+            : getText(`therapySettings.confirmation.${confirmation.kind}.detail`)}
+        </AppText>
+      </View>
+      {hasFailed && (
+        <Button
+          size="small"
+          label={getText('common.tryAgain')}
+          onPress={() => device.settings.retryWrite()}
+          className="max-w-[40%]"
+        />
+      )}
+    </View>
+  );
+}
