@@ -1,0 +1,58 @@
+import Mustache from 'mustache';
+
+import { REPORT_SECTIONS, type ReportData } from './reportData';
+import { buildSectionView } from './reportSections';
+import { buildSettingsView } from './reportSettings';
+import { REPORT_TEMPLATE } from './reportTemplate';
+import { getText } from '../../locales';
+import { describeInsights } from '../../locales/describeInsights';
+import { formatDate } from '../../locales/format';
+import { formatMetricValue } from '../../locales/formatMetric';
+import { formatReportRange } from '../../locales/formatReportRange';
+
+const LABEL_NAMES = [
+  'title',
+  'patient',
+  'birthDate',
+  'settings',
+  'settingsPending',
+  'current',
+  'previous',
+  'previousMean',
+  'empty',
+  'insights',
+  'insightsSource',
+  'disclaimer',
+  'notes',
+  'notesSource',
+  'date',
+  'severity',
+  'note',
+  'tags',
+] as const;
+
+/** One self-contained HTML document: it loads no script, font or image. */
+export function renderReport(data: ReportData): string {
+  return Mustache.render(REPORT_TEMPLATE, {
+    appName: getText('common.appName'),
+    labels: Object.fromEntries(
+      LABEL_NAMES.map((name) => [name, getText(`report.document.labels.${name}`)]),
+    ),
+    period: getText('report.document.period', {
+      range: formatReportRange(data.current.range),
+      months: getText('report.monthCount', { count: data.monthCount }),
+    }),
+    previousPeriod:
+      data.previous &&
+      getText('report.document.previousPeriod', { range: formatReportRange(data.previous.range) }),
+    settings: buildSettingsView(data.deviceState, data.uses24HourClock),
+    sections: REPORT_SECTIONS.map((section) => buildSectionView(section, data)),
+    insights: describeInsights(data.insights),
+    notes: data.entriesWithNotes.map(({ date, total, note, triggerTags }) => ({
+      date: formatDate(date, 'weekdayMonthDayYear'),
+      severity: formatMetricValue('total', total),
+      note,
+      tags: triggerTags.join(', '),
+    })),
+  });
+}
