@@ -1,6 +1,5 @@
-import { greatest, group, mean } from 'd3-array';
-
-import { fromDayNumber, getLocalDayNumber } from './localDate';
+import { DailyTotals } from './DailyTotals';
+import { getLocalDayNumber } from './localDate';
 import type { ValuesByDate } from './trendSeries';
 import type { LocalDate } from '../schemas/primitives';
 import type { SleepNight } from '../schemas/sleepNight';
@@ -8,9 +7,14 @@ import type { WeatherReading, WeatherSnapshot } from '../schemas/weatherSnapshot
 
 /** Of several records with the same `nightOf`, keeps the one with the most sleep. */
 export function selectLongestNights(nights: readonly SleepNight[]): SleepNight[] {
-  return [...group(nights, (night) => night.nightOf).values()].flatMap(
-    (candidates) => greatest(candidates, (night) => night.totalSleepMin) ?? [],
-  );
+  const nightsByDate = new Map<LocalDate, SleepNight>();
+  for (const night of nights) {
+    const longest = nightsByDate.get(night.nightOf);
+    if (!longest || night.totalSleepMin > longest.totalSleepMin) {
+      nightsByDate.set(night.nightOf, night);
+    }
+  }
+  return [...nightsByDate.values()];
 }
 
 /** The mean of each local date's snapshots. A snapshot whose `field` is null is ignored. */
@@ -18,13 +22,11 @@ export function averageWeatherByDate(
   snapshots: readonly WeatherSnapshot[],
   field: keyof WeatherReading,
 ): ValuesByDate {
-  const snapshotsByDayNumber = group(snapshots, ({ observedAt, utcOffsetMinutes }) =>
-    getLocalDayNumber(observedAt, utcOffsetMinutes),
-  );
-  const valuesByDate = new Map<LocalDate, number>();
-  for (const [dayNumber, daySnapshots] of snapshotsByDayNumber) {
-    const value = mean(daySnapshots, (snapshot) => snapshot[field]);
-    if (value !== undefined) valuesByDate.set(fromDayNumber(dayNumber), value);
+  const totals = new DailyTotals();
+  for (const snapshot of snapshots) {
+    const value = snapshot[field];
+    if (value === null) continue;
+    totals.addValue(getLocalDayNumber(snapshot.observedAt, snapshot.utcOffsetMinutes), value);
   }
-  return valuesByDate;
+  return totals.mapByDate(({ sum, count }) => sum / count);
 }

@@ -63,6 +63,17 @@ export const METRICS: Record<MetricId, Metric> = {
 
 export const METRIC_IDS = Object.keys(METRICS) as MetricId[];
 
+export const MAIN_METRIC_IDS: Record<MetricGroup, MetricId> = {
+  therapy: 'therapyMinutes',
+  severity: 'total',
+  sleep: 'totalSleepMin',
+  weather: 'pressureHpa',
+};
+
+export function listMetricIds(group: MetricGroup): MetricId[] {
+  return METRIC_IDS.filter((metricId) => METRICS[metricId].group === group);
+}
+
 export function isMetricOfTable<T extends HistoryTableName>(
   metricId: MetricId,
   table: T,

@@ -1,5 +1,6 @@
 import { max, min } from 'd3-array';
 
+import { DailyTotals } from './DailyTotals';
 import { fromDayNumber, isInDateRange, toDayNumber } from './localDate';
 import { clampNumber } from './numbers';
 import type { MinuteSpan } from './timeOfDay';
@@ -12,26 +13,19 @@ import type { TherapySession } from '../schemas/therapySession';
 export function sumTherapyMinutesByDate(
   sessions: readonly TherapySession[],
 ): Map<LocalDate, number> {
-  const minutesByDayNumber = new Map<number, number>();
-  function addMinutes(dayNumber: number, minuteCount: number): void {
-    minutesByDayNumber.set(dayNumber, (minutesByDayNumber.get(dayNumber) ?? 0) + minuteCount);
-  }
-
+  const totals = new DailyTotals();
   for (const session of sessions) {
     const startMinute = getLocalEpochMinute(session);
     const dayNumber = Math.floor(startMinute / MINUTES_PER_DAY);
     const minutesToMidnight = (dayNumber + 1) * MINUTES_PER_DAY - startMinute;
-    addMinutes(dayNumber, Math.min(session.actualMinutes, minutesToMidnight));
-    if (session.actualMinutes > minutesToMidnight) {
-      addMinutes(dayNumber + 1, session.actualMinutes - minutesToMidnight);
+    if (session.actualMinutes <= minutesToMidnight) {
+      totals.addValue(dayNumber, session.actualMinutes);
+    } else {
+      totals.addValue(dayNumber, minutesToMidnight);
+      totals.addValue(dayNumber + 1, session.actualMinutes - minutesToMidnight);
     }
   }
-  return new Map(
-    [...minutesByDayNumber].map(([dayNumber, minuteCount]) => [
-      fromDayNumber(dayNumber),
-      minuteCount,
-    ]),
-  );
+  return totals.mapByDate(({ sum }) => sum);
 }
 
 /**

@@ -1,5 +1,7 @@
+import { range as listIntegers } from 'd3-array';
+
 import { getHistoryRange } from './historyRange';
-import { fromDayNumber, getWeekdayIndex, toDayNumber } from './localDate';
+import { getMonthStart, getWeekdayIndex, toDayNumber } from './localDate';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 
 /** From the finest to the coarsest. */
@@ -18,14 +20,9 @@ export interface RangeMean {
 
 export type TrendPoint = DateRange & RangeMean;
 
+const DAYS_PER_WEEK = 7;
 const QUARTER_START_PATTERN = /-(01|04|07|10)-01$/;
-
-const IS_INTERVAL_START: Record<TrendInterval, (date: LocalDate) => boolean> = {
-  day: () => true,
-  week: (date) => getWeekdayIndex(date) === 0,
-  month: (date) => date.endsWith('-01'),
-  quarter: (date) => QUARTER_START_PATTERN.test(date),
-};
+const DAY_OF_MONTH_TEXTS = listIntegers(1, 32).map((day) => String(day).padStart(2, '0'));
 
 /** One point per interval of the history range that ends on `today`, oldest first. */
 export function buildTrendSeries(query: {
@@ -43,35 +40,85 @@ export function buildRangeSeries(query: {
   interval: TrendInterval;
   range: DateRange;
 }): TrendPoint[] {
-  const isIntervalStart = IS_INTERVAL_START[query.interval];
-  const buckets: (DateRange & { dates: LocalDate[] })[] = [];
-  for (const date of listDatesInRange(query.range)) {
-    const bucket = buckets.at(-1);
-    if (bucket && !isIntervalStart(date)) {
-      bucket.endDate = date;
-      bucket.dates.push(date);
-    } else {
-      buckets.push({ startDate: date, endDate: date, dates: [date] });
-    }
+  const { valuesByDate, interval, range } = query;
+  if (interval === 'day') {
+    return listDatesInRange(range).map((date) => {
+      const value = valuesByDate.get(date) ?? null;
+      return { startDate: date, endDate: date, value, dayCount: value === null ? 0 : 1 };
+    });
   }
-  return buckets.map(({ startDate, endDate, dates }) => {
-    const { value, dayCount } = computeMeanOfDates(query.valuesByDate, dates);
-    return { startDate, endDate, value, dayCount };
-  });
+  const dates = listDatesInRange(range);
+  return buildPoints(valuesByDate, dates, listStartIndexes(range, dates.length, interval));
+}
+
+/** Divides `range` into `pointCount` points whose lengths are equal to within a day. */
+export function buildEvenSeries(
+  valuesByDate: ValuesByDate,
+  range: DateRange,
+  pointCount: number,
+): TrendPoint[] {
+  const dates = listDatesInRange(range);
+  const startIndexes = listIntegers(1, pointCount).map((pointIndex) =>
+    Math.round((pointIndex * dates.length) / pointCount),
+  );
+  return buildPoints(valuesByDate, dates, startIndexes);
 }
 
 export function computeRangeMean(valuesByDate: ValuesByDate, range: DateRange): RangeMean {
   return computeMeanOfDates(valuesByDate, listDatesInRange(range));
 }
 
-/** Oldest first. */
+/** Oldest first. It creates one Date per month, because a Date per day is ten times slower. */
 export function listDatesInRange(range: DateRange): LocalDate[] {
-  const endDayNumber = toDayNumber(range.endDate);
   const dates: LocalDate[] = [];
-  for (let dayNumber = toDayNumber(range.startDate); dayNumber <= endDayNumber; dayNumber += 1) {
-    dates.push(fromDayNumber(dayNumber));
+  for (const { startDate, dayCount } of listMonths(range)) {
+    const prefix = startDate.slice(0, 8);
+    dates.push(...DAY_OF_MONTH_TEXTS.slice(0, dayCount).map((day) => prefix + day));
   }
-  return dates;
+  return dates.slice(dates.indexOf(range.startDate), dates.lastIndexOf(range.endDate) + 1);
+}
+
+/** The whole months that `range` touches. */
+function listMonths(range: DateRange): { startDate: LocalDate; dayCount: number }[] {
+  const months = [];
+  let startDate = getMonthStart(range.startDate);
+  while (startDate <= range.endDate) {
+    const nextStartDate = getMonthStart(startDate, 1);
+    months.push({ startDate, dayCount: toDayNumber(nextStartDate) - toDayNumber(startDate) });
+    startDate = nextStartDate;
+  }
+  return months;
+}
+
+/** The index, among the dates of `range`, at which each interval after the first begins. */
+function listStartIndexes(
+  range: DateRange,
+  dayCount: number,
+  interval: Exclude<TrendInterval, 'day'>,
+): number[] {
+  if (interval === 'week') {
+    return listIntegers(DAYS_PER_WEEK - getWeekdayIndex(range.startDate), dayCount, DAYS_PER_WEEK);
+  }
+  const firstDayNumber = toDayNumber(range.startDate);
+  return listMonths(range)
+    .slice(1)
+    .filter(({ startDate }) => interval === 'month' || QUARTER_START_PATTERN.test(startDate))
+    .map(({ startDate }) => toDayNumber(startDate) - firstDayNumber);
+}
+
+/** Splits `dates` before each of `startIndexes`. */
+function buildPoints(
+  valuesByDate: ValuesByDate,
+  dates: readonly LocalDate[],
+  startIndexes: readonly number[],
+): TrendPoint[] {
+  return [0, ...startIndexes].flatMap((startIndex, pointIndex) => {
+    const pointDates = dates.slice(startIndex, startIndexes[pointIndex]);
+    const startDate = pointDates[0];
+    if (startDate === undefined) return [];
+    const { value, dayCount } = computeMeanOfDates(valuesByDate, pointDates);
+    return { startDate, endDate: pointDates.at(-1) ?? startDate, value, dayCount };
+  });
 }
 
 function computeMeanOfDates(valuesByDate: ValuesByDate, dates: readonly LocalDate[]): RangeMean {

@@ -1,1 +1,67 @@
-export const trends = {};
+export const trends = {
+  title: 'Trends',
+  report: 'Report for your physician',
+  groupPicker: 'What to show',
+  groups: { therapy: 'Therapy', severity: 'Severity', sleep: 'Sleep', weather: 'Weather' },
+  intervalPicker: 'Time in each point',
+  intervals: { day: '1 day', week: '1 week', month: '1 month', quarter: '3 months' },
+  changeMetric: '%{metric}. Change what is shown',
+  labeledValue: '%{label}: %{value}',
+  dateRange: '%{start} – %{end}',
+  dateRangeInYear: '%{range}, %{year}',
+  chart: {
+    label: 'Chart of %{metric}, %{range}. The list view has every value.',
+    previous: 'Earlier dates',
+    next: 'Later dates',
+    overview: 'Two-year overview',
+    backToToday: 'Back to today',
+  },
+  point: {
+    dayCounts: {
+      therapy: { one: '1 day', other: '%{count} days' },
+      severity: { one: '1 check-in', other: '%{count} check-ins' },
+      sleep: { one: '1 night', other: '%{count} nights' },
+      weather: { one: '1 day', other: '%{count} days' },
+    },
+    meanSuffixes: {
+      therapy: 'a day',
+      severity: 'on average',
+      sleep: 'on average',
+      weather: 'on average',
+    },
+    total: '%{duration} in total',
+    gap: 'Nothing recorded',
+    zoomTo: { month: 'Show these months', week: 'Show these weeks', day: 'Show these days' },
+    openDay: 'Open this day',
+    openNight: 'Open this night',
+  },
+  summary: { lowest: 'Lowest', average: 'Average', highest: 'Highest' },
+  comparison: {
+    title: 'Compare with',
+    remove: 'Stop comparing',
+    legend: '%{metric}, right scale',
+  },
+  list: { show: 'List view', hide: 'Back to the chart' },
+  empty: {
+    therapy: {
+      title: 'No treatment recorded yet',
+      message: 'Start a session on Home. Your therapy time will build up here, day by day.',
+      action: 'Go to Home',
+    },
+    severity: {
+      title: 'No check-ins yet',
+      message: 'Answer five quick questions a day to see how your symptoms change over time.',
+      action: 'Check in now',
+    },
+    sleep: {
+      title: 'No sleep recorded yet',
+      message: 'Wear your device overnight. The night appears here once it connects to this phone.',
+      action: 'Go to Home',
+    },
+    weather: {
+      title: 'No weather recorded yet',
+      message: 'Once your location is set, the weather is saved on each day that you open the app.',
+      action: 'Go to Weather',
+    },
+  },
+};

@@ -38,18 +38,18 @@ export class HistoryService {
     });
   }
 
-  /** A date without data has no key, except that an untreated day has 0 therapy minutes. */
+  /** Unordered. A date without data has no key, but an untreated day has 0 therapy minutes. */
   async getDailyValues(metricId: MetricId, range?: DateRange): Promise<ValuesByDate> {
     if (isMetricOfTable(metricId, 'severityEntries')) {
-      const entries = await this.listSeverityEntries(range);
+      const entries = await this.listRecords('severityEntries', range);
       return new Map(entries.map((entry) => [entry.date, entry[metricId]]));
     }
     if (isMetricOfTable(metricId, 'sleepNights')) {
-      const nights = await this.listSleepNights(range);
+      const nights = selectLongestNights(await this.listRecords('sleepNights', range));
       return new Map(nights.map((night) => [night.nightOf, night[metricId]]));
     }
     if (isMetricOfTable(metricId, 'weatherSnapshots')) {
-      return averageWeatherByDate(await this.listWeatherSnapshots(range), metricId);
+      return averageWeatherByDate(await this.listRecords('weatherSnapshots', range), metricId);
     }
     return this.getDailyTherapyMinutes(range);
   }

@@ -1,0 +1,105 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import { getDailyValuesQuery } from './dailyValuesQuery';
+import { useToday } from './useClockValue';
+import { useUserServices } from '../contexts/ServicesContext';
+import { getHistoryRange } from '../domain/historyRange';
+import type { MetricId } from '../domain/metrics';
+import { buildMetricSeries, buildOverviewSeries, type MetricSeries } from '../domain/metricSeries';
+import type { TrendInterval, TrendPoint, ValuesByDate } from '../domain/trendSeries';
+import {
+  changeInterval,
+  getViewport,
+  scrollToIndex,
+  type TrendPosition,
+  type TrendViewport,
+  zoomToRange,
+} from '../domain/trendViewport';
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
+const NO_VALUES: ValuesByDate = new Map();
+const INITIAL_POSITION: TrendPosition = { interval: 'day', centerDate: null, selectedDate: null };
+
+/** `series` consists of gaps until `query` has data. */
+export interface MetricTrend {
+  query: UseQueryResult<ValuesByDate>;
+  series: MetricSeries;
+}
+
+export interface Trends extends MetricTrend {
+  today: LocalDate;
+  position: TrendPosition;
+  viewport: TrendViewport;
+  visiblePoints: readonly TrendPoint[];
+  visibleRange: DateRange;
+  overviewPoints: readonly TrendPoint[];
+  comparison: MetricTrend | null;
+  selectMetric: (metricId: MetricId) => void;
+  selectComparison: (metricId: MetricId | null) => void;
+  selectInterval: (interval: TrendInterval) => void;
+  selectPoint: (index: number) => void;
+  scrollToPoint: (firstIndex: number) => void;
+  zoomToPoint: (point: TrendPoint, interval: TrendInterval) => void;
+}
+
+/** The state of the Trends screen, which its chart and its list share. */
+export function useTrends(): Trends {
+  const today = useToday();
+  const [metricId, setMetricId] = useState<MetricId>('therapyMinutes');
+  const [comparisonId, setComparisonId] = useState<MetricId | null>(null);
+  const [position, setPosition] = useState(INITIAL_POSITION);
+
+  const { query, series } = useMetricTrend(metricId, position.interval, today);
+  const comparison = useMetricTrend(comparisonId ?? metricId, position.interval, today);
+  const valuesByDate = query.data ?? NO_VALUES;
+  const overviewPoints = useMemo(
+    () => buildOverviewSeries(valuesByDate, today),
+    [valuesByDate, today],
+  );
+
+  const { points } = series;
+  const viewport = getViewport(points, position);
+  const { firstIndex, visibleCount } = viewport;
+  const visiblePoints = points.slice(firstIndex, firstIndex + visibleCount);
+
+  return {
+    query,
+    series,
+    today,
+    position,
+    viewport,
+    visiblePoints,
+    visibleRange: {
+      startDate: visiblePoints[0]?.startDate ?? today,
+      endDate: visiblePoints.at(-1)?.endDate ?? today,
+    },
+    overviewPoints,
+    comparison: comparisonId === null ? null : comparison,
+    selectMetric: (nextId) => {
+      setMetricId(nextId);
+      if (nextId === comparisonId) setComparisonId(metricId);
+    },
+    selectComparison: setComparisonId,
+    selectInterval: (interval) => setPosition((current) => changeInterval(current, interval)),
+    selectPoint: (index) =>
+      setPosition((current) => ({ ...current, selectedDate: points[index]?.startDate ?? null })),
+    scrollToPoint: (index) => setPosition((current) => scrollToIndex(points, current, index)),
+    zoomToPoint: (point, interval) => setPosition(zoomToRange(point, interval, valuesByDate)),
+  };
+}
+
+function useMetricTrend(
+  metricId: MetricId,
+  interval: TrendInterval,
+  today: LocalDate,
+): MetricTrend {
+  const { history } = useUserServices();
+  const query = useQuery(getDailyValuesQuery(history, metricId, getHistoryRange(today)));
+  const valuesByDate = query.data ?? NO_VALUES;
+  const series = useMemo(
+    () => buildMetricSeries(metricId, { valuesByDate, interval, today }),
+    [metricId, valuesByDate, interval, today],
+  );
+  return { query, series };
+}
