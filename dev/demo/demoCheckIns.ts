@@ -1,23 +1,25 @@
-import { sum } from 'd3-array';
-
 import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
 import type { DemoSymptoms } from './demoSymptoms';
 import { SeededRandom } from './seededRandom';
+import { computeSeverityTotal } from '../../src/domain/checkIn';
 import { clampNumber } from '../../src/domain/numbers';
 import { getSeverityEntryId } from '../../src/domain/recordIds';
-import { parseTimeHHmm } from '../../src/domain/timeOfDay';
 import { MAX_SCORE, type SeverityEntry } from '../../src/schemas/severityEntry';
 
 const SKIP_PROBABILITY = 0.1;
 
-export const DEMO_TAGS = [
-  { label: 'Stress', probability: 0.12, flareProbability: 0.6 },
-  { label: 'Poor sleep', probability: 0.14, flareProbability: 0.5 },
-  { label: 'Overexertion', probability: 0.06, flareProbability: 0.35 },
+/** The tags that the user added. The others are starter tags, which have no record. */
+export const CUSTOM_TAGS = [
   { label: 'Long drive', probability: 0.03, flareProbability: 0.12 },
   { label: 'Housework', probability: 0.07, flareProbability: 0.1 },
 ];
-export const WEATHER_TAG_LABEL = 'Weather';
+const TAGS = [
+  { label: 'Stress', probability: 0.12, flareProbability: 0.6 },
+  { label: 'Poor sleep', probability: 0.14, flareProbability: 0.5 },
+  { label: 'Overexertion', probability: 0.06, flareProbability: 0.35 },
+  ...CUSTOM_TAGS,
+];
+const WEATHER_TAG_LABEL = 'Weather change';
 
 const FLARE_NOTES = [
   'Shoulders and hips ached all day. Canceled dinner with Ruth.',
@@ -53,15 +55,16 @@ export function generateSeverityEntry(day: DemoDay, symptoms: DemoSymptoms): Sev
     userId: day.userId,
     date: day.date,
     ...scores,
-    total: Math.round(sum(Object.values(scores)) / 5),
+    total: computeSeverityTotal(Object.values(scores)),
     triggerTags: drawTags(random, symptoms),
     note: drawNote(random, symptoms),
-    updatedAt: getInstantMs(day, parseTimeHHmm('19:30') + random.drawInteger(0, 90)),
+    // Midnight, so that an entry saved in the app for the same date is the newer one.
+    updatedAt: getInstantMs(day, 0),
   };
 }
 
 function drawTags(random: SeededRandom, { isFlare, isAfterPressureDrop }: DemoSymptoms): string[] {
-  const labels = DEMO_TAGS.filter((tag) =>
+  const labels = TAGS.filter((tag) =>
     random.drawBoolean(isFlare ? tag.flareProbability : tag.probability),
   ).map(({ label }) => label);
   return isAfterPressureDrop && random.drawBoolean(0.45) ? [...labels, WEATHER_TAG_LABEL] : labels;

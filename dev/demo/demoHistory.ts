@@ -4,13 +4,14 @@ import { generateSessions, generateSleepNight } from './demoDeviceLog';
 import { computeSymptoms } from './demoSymptoms';
 import { generateWeatherSnapshots } from './demoWeather';
 import { addDays } from '../../src/domain/localDate';
+import { isPressureDrop } from '../../src/domain/pressureDrop';
 import type { HistoryTableName, RecordByTable, TableName } from '../../src/schemas/tables';
 
 export type RecordsByTable<Name extends TableName = TableName> = {
   [T in Name]: RecordByTable[T][];
 };
 
-/** Every record of one whole day. Each `updatedAt` is the instant at which it became complete. */
+/** Every record of one whole day, with the night that follows it. */
 export function generateDayRecords(
   timeline: DemoTimeline,
   day: DemoDay,
@@ -18,7 +19,7 @@ export function generateDayRecords(
   const weatherSnapshots = generateWeatherSnapshots(day);
   const previousSnapshots = generateWeatherSnapshots(buildDemoDay(timeline, addDays(day.date, -1)));
   const isAfterPressureDrop = [...previousSnapshots, ...weatherSnapshots].some(
-    ({ pressureChange24h }) => (pressureChange24h ?? 0) < -6,
+    ({ pressureChange24h }) => isPressureDrop(pressureChange24h ?? 0),
   );
   const symptoms = computeSymptoms(day, isAfterPressureDrop);
   const entry = generateSeverityEntry(day, symptoms);

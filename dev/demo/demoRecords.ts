@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 
-import { DEMO_TAGS, WEATHER_TAG_LABEL } from './demoCheckIns';
+import { CUSTOM_TAGS } from './demoCheckIns';
 import { buildDemoDay, CURRENT_UNIT, type DemoDay, getInstantMs } from './demoDay';
 import { type DemoPairing, generateDeviceRecords } from './demoDevices';
 import { generateDayRecords, type RecordsByTable } from './demoHistory';
@@ -53,14 +53,16 @@ export function generateDemoRecords(options: DemoOptions): RecordsByTable {
       },
     ],
     ...generateDeviceRecords({ userId, pairings, sessions, nowMs }),
-    triggerTags: (dayCount > 0
-      ? [...DEMO_TAGS.map(({ label }) => label), WEATHER_TAG_LABEL]
-      : []
-    ).map((label) => ({ id: getTriggerTagId(userId, label), userId, label, updatedAt: createdAt })),
+    triggerTags: (dayCount > 0 ? CUSTOM_TAGS : []).map(({ label }) => ({
+      id: getTriggerTagId(userId, label),
+      userId,
+      label,
+      updatedAt: createdAt,
+    })),
     deletions: [],
     severityEntries: dailyRecords
       .flatMap((records) => records.severityEntries)
-      .filter((entry) => entry.date < today && isComplete(entry)),
+      .filter(({ date }) => date < today),
     therapySessions: sessions,
     sleepNights: dailyRecords.flatMap((records) => records.sleepNights).filter(isComplete),
     weatherSnapshots: dailyRecords

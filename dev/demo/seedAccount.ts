@@ -2,11 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
-import { FieldValue, type Firestore, getFirestore } from 'firebase-admin/firestore';
+import {
+  type CollectionReference,
+  FieldValue,
+  type Firestore,
+  getFirestore,
+} from 'firebase-admin/firestore';
 
+import type { RecordsByTable } from './demoHistory';
 import { type DemoOptions, generateDemoRecords } from './demoRecords';
 import type { EmulatorSuite } from '../../scripts/emulatorSuites';
-import { type RecordByTable, TABLE_NAMES, type TableName } from '../../src/schemas/tables';
+import { localDateSchema, timestampSchema } from '../../src/schemas/primitives';
+import { TABLE_NAMES } from '../../src/schemas/tables';
 
 const BATCH_SIZE = 500;
 
@@ -15,12 +22,10 @@ interface SeedOptions extends Pick<DemoOptions, 'dayCount' | 'nowMs' | 'timeZone
   password: string;
 }
 
-interface TableRecord {
-  table: TableName;
-  record: RecordByTable[TableName];
-}
-
-/** Creates the account in the emulators of `suite`, with `dayCount` days of history. */
+/**
+ * Creates the account in the emulators of `suite`, with `dayCount` days of history. A later call
+ * for the same `email` only appends check-ins and weather.
+ */
 export async function seedAccount(suite: EmulatorSuite, options: SeedOptions): Promise<void> {
   process.env.METADATA_SERVER_DETECTION = 'none';
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${suite.host}:${suite.ports.auth}`;
@@ -28,12 +33,7 @@ export async function seedAccount(suite: EmulatorSuite, options: SeedOptions): P
   const app = initializeApp({ projectId: suite.projectId }, randomUUID());
   try {
     const uid = await findOrCreateUser(getAuth(app), options);
-    const records = generateDemoRecords({ ...options, uid, anchorMs: options.nowMs });
-    await writeRecords(
-      getFirestore(app),
-      uid,
-      TABLE_NAMES.flatMap((table) => records[table].map((record) => ({ table, record }))),
-    );
+    await seedRecords(getFirestore(app), { ...options, uid });
   } finally {
     await deleteApp(app);
   }
@@ -44,14 +44,59 @@ async function findOrCreateUser(auth: Auth, { email, password }: SeedOptions): P
   return (users[0] ?? (await auth.createUser({ email, password }))).uid;
 }
 
+async function seedRecords(
+  firestore: Firestore,
+  options: Omit<DemoOptions, 'anchorMs'>,
+): Promise<void> {
+  const marker = await firestore.doc(`demoSeeds/${options.uid}`).get();
+  if (marker.exists) {
+    const anchorMs = timestampSchema.parse(marker.get('anchorMs'));
+    await appendRecords(firestore, { ...options, anchorMs });
+  } else {
+    const anchorMs = options.nowMs;
+    await writeRecords(firestore, options.uid, generateDemoRecords({ ...options, anchorMs }));
+    // Written last, so that an interrupted seeding starts again.
+    await marker.ref.set({ anchorMs });
+  }
+}
+
+/** Appends no session or night: the device simulator logs those, also for time that it missed. */
+async function appendRecords(firestore: Firestore, options: DemoOptions): Promise<void> {
+  const user = firestore.doc(`users/${options.uid}`);
+  const [maxDate, maxObservedAt, deletions] = await Promise.all([
+    readMaxValue(user.collection('severityEntries'), 'date'),
+    readMaxValue(user.collection('weatherSnapshots'), 'observedAt'),
+    user.collection('deletions').get(),
+  ]);
+  const lastEntryDate = localDateSchema.default('').parse(maxDate);
+  const lastObservedAt = timestampSchema.default(0).parse(maxObservedAt);
+  const deletedIds = new Set(deletions.docs.map(({ id }) => id));
+  const { severityEntries, weatherSnapshots } = generateDemoRecords(options);
+  await writeRecords(firestore, options.uid, {
+    severityEntries: severityEntries.filter(
+      ({ date, id }) => date > lastEntryDate && !deletedIds.has(id),
+    ),
+    weatherSnapshots: weatherSnapshots.filter(({ observedAt }) => observedAt > lastObservedAt),
+  });
+}
+
+/** Resolves to undefined if `collection` is empty. */
+async function readMaxValue(collection: CollectionReference, fieldName: string): Promise<unknown> {
+  const { docs } = await collection.orderBy(fieldName, 'desc').limit(1).get();
+  return docs[0]?.get(fieldName);
+}
+
 async function writeRecords(
   firestore: Firestore,
   uid: string,
-  records: readonly TableRecord[],
+  records: Partial<RecordsByTable>,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < records.length; startIndex += BATCH_SIZE) {
+  const writes = TABLE_NAMES.flatMap((table) =>
+    (records[table] ?? []).map((record) => ({ table, record })),
+  );
+  for (let startIndex = 0; startIndex < writes.length; startIndex += BATCH_SIZE) {
     const batch = firestore.batch();
-    for (const { table, record } of records.slice(startIndex, startIndex + BATCH_SIZE)) {
+    for (const { table, record } of writes.slice(startIndex, startIndex + BATCH_SIZE)) {
       batch.set(firestore.doc(`users/${uid}/${table}/${record.id}`), {
         ...record,
         syncedAt: FieldValue.serverTimestamp(),
