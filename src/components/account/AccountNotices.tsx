@@ -1,3 +1,12 @@
-export function AccountNotices(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { PendingDeletionNotice } from './PendingDeletionNotice';
+import { SignInDroppedNotice } from './SignInDroppedNotice';
+import { useAccountState } from '../../hooks/useAccountState';
+
+export function AccountNotices(): ReactElement | null {
+  const pendingDeletion = useAccountState((state) => state.pendingDeletion);
+  const isSignInDropped = useAccountState((state) => state.isSignInDropped);
+  if (pendingDeletion) return <PendingDeletionNotice state={pendingDeletion} />;
+  return isSignInDropped ? <SignInDroppedNotice /> : null;
 }

@@ -1,29 +1,56 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SIGNED_OUT_STATE } from './accountContext';
+import { ActiveUserManager } from './ActiveUserManager';
+import { DeletionService } from './DeletionService';
+import { SignInService } from './SignInService';
+import { SignOutService } from './SignOutService';
 import type { Adapters } from '../../ports/Adapters';
+import type { Unsubscribe } from '../../ports/subscription';
 import type { LocalValueRepository } from '../../repositories/LocalValueRepository';
-import { UserServices } from '../UserServices';
-import { SIGNED_IN_USER_VALUE } from './accountValues';
+import { runInBackground } from '../backgroundTask';
 
+/** Creates the account's services and routes sign-in, network and lifecycle events to them. */
 export class AccountService {
-  readonly store = createStore<{ userServices: UserServices | null }>(() => ({
-    userServices: null,
-  }));
+  readonly store = createStore(() => SIGNED_OUT_STATE);
+  readonly authentication: SignInService;
+  readonly signOut: SignOutService;
+  readonly deletion: DeletionService;
+  private readonly activeUser: ActiveUserManager;
+  private subscriptions: Unsubscribe[] = [];
 
   constructor(
     private readonly adapters: Adapters,
-    private readonly phoneValues: LocalValueRepository,
-  ) {}
+    phoneValues: LocalValueRepository,
+  ) {
+    const context = { adapters, phoneValues, store: this.store };
+    this.activeUser = new ActiveUserManager(context);
+    this.authentication = new SignInService(context, this.activeUser);
+    this.signOut = new SignOutService(this.activeUser);
+    this.deletion = new DeletionService(context, this.activeUser, this.authentication);
+  }
 
+  /** Opens the stored user's data without waiting for Firebase. */
   async start(): Promise<void> {
-    const user = await this.phoneValues.readValue(SIGNED_IN_USER_VALUE);
-    if (!user) return;
-    const userServices = new UserServices(this.adapters, user.uid);
-    await userServices.start();
-    this.store.setState({ userServices });
+    const { authClient, lifecycle, network } = this.adapters;
+    await this.activeUser.restoreStoredUser();
+    this.subscriptions = [
+      authClient.subscribeToUser((authUser) => this.authentication.handleAuthUser(authUser)),
+      this.activeUser.activationListeners.subscribe(() => this.retryDeletion()),
+      lifecycle.subscribeToForeground(() => this.retryDeletion()),
+      network.subscribeToConnectivity((isOnline) => {
+        if (isOnline) this.retryDeletion();
+      }),
+    ];
+    this.retryDeletion();
   }
 
   async dispose(): Promise<void> {
-    await this.store.getState().userServices?.dispose();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    await this.activeUser.dispose();
+  }
+
+  private retryDeletion(): void {
+    runInBackground(this.adapters, 'account.retryDeletion', this.deletion.retryPendingDeletion());
   }
 }

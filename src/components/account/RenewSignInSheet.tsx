@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { AuthFailureNotice } from './AuthFailureNotice';
+import { PasswordField } from './PasswordField';
+import { ResetLinkNotice } from './ResetLinkNotice';
+import { useAppServices, useUserServices } from '../../contexts/ServicesContext';
+import { useAccountEmail } from '../../hooks/useAccountState';
+import { useCredentialsForm } from '../../hooks/useCredentialsForm';
+import { getText } from '../../locales';
+import { toAuthError } from '../../ports/AuthClient';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { showToast } from '../ui/toast';
+
+export function RenewSignInSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { authentication } = useAppServices().account;
+  const { sync } = useUserServices();
+  const email = useAccountEmail();
+  const passwordReset = useMutation({ mutationFn: () => authentication.sendPasswordReset(email) });
+  const form = useCredentialsForm('signIn', async ({ password }) => {
+    passwordReset.reset();
+    await authentication.renewSignIn(password);
+    sync.syncNow();
+    showToast(getText('account.signInDropped.renewed'));
+    onClose();
+  });
+  const failure = passwordReset.isError ? toAuthError(passwordReset.error) : form.failure;
+
+  return (
+    <Sheet title={getText('account.signInDropped.action')} onClose={onClose}>
+      <AppText>{getText('account.signInDropped.prompt', { email })}</AppText>
+      <PasswordField control={form.control} onSubmit={form.submitForm} />
+      {failure && <AuthFailureNotice failure={failure} />}
+      {passwordReset.isSuccess && <ResetLinkNotice email={email} />}
+      <Button
+        label={getText('welcome.submit.signIn')}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Button
+        variant="link"
+        label={getText('welcome.forgotPassword')}
+        isBusy={passwordReset.isPending}
+        onPress={() => {
+          form.clearErrors();
+          passwordReset.mutate();
+        }}
+      />
+    </Sheet>
+  );
+}

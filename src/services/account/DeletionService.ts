@@ -1,0 +1,92 @@
+import type { AccountContext, PendingDeletion } from './accountContext';
+import { IS_DELETION_PENDING_VALUE } from './accountValues';
+import type { ActiveUserManager } from './ActiveUserManager';
+import type { SignInService } from './SignInService';
+import { stopPairedDevice } from './stopPairedDevice';
+import { AuthError, toAuthError } from '../../ports/AuthClient';
+import type { UserServices } from '../UserServices';
+
+/** Deletes the account. Local data is removed only after the server confirms that it is gone. */
+export class DeletionService {
+  private readonly requestsByServices = new Map<UserServices, Promise<void>>();
+
+  constructor(
+    private readonly context: AccountContext,
+    private readonly activeUser: ActiveUserManager,
+    private readonly authentication: SignInService,
+  ) {}
+
+  /**
+   * Rejects with `AuthError` for a wrong `password` or a failed request. `signal` has no effect
+   * once the request is sent.
+   */
+  async deleteAccount(
+    password: string,
+    { isStopRequired, signal }: { isStopRequired: boolean; signal?: AbortSignal },
+  ): Promise<'deleted' | 'stopUnconfirmed' | 'cancelled'> {
+    const { userServices } = this.activeUser.requireActiveUser();
+    await this.authentication.renewSignIn(password);
+    if (signal?.aborted) return 'cancelled';
+    const isStopConfirmed = await stopPairedDevice(userServices);
+    if (!isStopConfirmed && isStopRequired) return 'stopUnconfirmed';
+    if (signal?.aborted) return 'cancelled';
+
+    await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, true);
+    await this.requestDeletion(userServices);
+    return 'deleted';
+  }
+
+  /** Repeats a request that did not succeed. Its failure appears as `pendingDeletion`. */
+  async retryPendingDeletion(): Promise<void> {
+    const { userServices, pendingDeletion } = this.context.store.getState();
+    if (!userServices || pendingDeletion === 'notStarted') return;
+    if (!(await userServices.context.localValues.readValue(IS_DELETION_PENDING_VALUE))) return;
+    await this.requestDeletion(userServices).catch((error: unknown) => {
+      if (!(error instanceof AuthError)) throw error;
+    });
+  }
+
+  /** For `pendingDeletion` `notStarted`. */
+  async cancelDeletion(): Promise<void> {
+    const { userServices } = this.activeUser.requireActiveUser();
+    await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, false);
+    this.setPendingDeletion(userServices, null);
+  }
+
+  /** Joins the request that is already running, if there is one. */
+  private requestDeletion(userServices: UserServices): Promise<void> {
+    const request =
+      this.requestsByServices.get(userServices) ??
+      this.deleteAndWipe(userServices).finally(() => this.requestsByServices.delete(userServices));
+    this.requestsByServices.set(userServices, request);
+    return request;
+  }
+
+  private async deleteAndWipe(userServices: UserServices): Promise<void> {
+    this.setPendingDeletion(userServices, 'running');
+    try {
+      await userServices.sync.pause();
+      await this.context.adapters.authClient.deleteAccount(userServices.context.uid);
+      // Therapy may have been started again while the deletion was pending.
+      const isStopConfirmed = await stopPairedDevice(userServices);
+      await this.activeUser.deactivateUser(userServices, {
+        shouldRemoveData: true,
+        completedDeletion: { isStopConfirmed },
+      });
+    } catch (error) {
+      // Once the server has begun to delete, the security rules refuse every write.
+      userServices.sync.resume();
+      const isNotStarted = toAuthError(error).reason === 'recentSignInRequired';
+      this.setPendingDeletion(userServices, isNotStarted ? 'notStarted' : 'unconfirmed');
+      throw error;
+    }
+  }
+
+  private setPendingDeletion(
+    userServices: UserServices,
+    pendingDeletion: PendingDeletion | null,
+  ): void {
+    const { store } = this.context;
+    if (store.getState().userServices === userServices) store.setState({ pendingDeletion });
+  }
+}

@@ -1,0 +1,88 @@
+import { expect } from '@playwright/test';
+
+import { test } from './support/fixtures';
+
+test('a new user reads the disclaimer, creates an account and signs out', async ({ app, page }) => {
+  await app.openApp();
+  await app.expectText('Your therapy, day and night');
+  await app.inspectScreen('account-welcome');
+
+  await app.pressButton(/Read the disclaimer/);
+  await app.expectText('Not medical advice');
+  await app.pressButton('Back');
+
+  await app.enterCredentials();
+  await app.pressButton('Sign in');
+  await app.expectText(/do not match/);
+  await app.inspectScreen('account-sign-in-refused');
+
+  await app.pressButton('Forgot your password?');
+  await app.inspectScreen('account-password-reset');
+  await app.pressButton('Send reset link');
+  await app.expectText(/a reset link is on its way/);
+
+  await app.getControl('radio', 'Create account').click();
+  await page.getByLabel('Password', { exact: true }).fill('short');
+  await app.pressButton('Create account');
+  await app.expectText('Use at least 8 characters.');
+  await app.inspectScreen('account-sign-up-invalid');
+
+  await app.enterCredentials();
+  await app.pressButton('Create account');
+  await app.expectText('Before you begin');
+  await app.inspectScreen('account-accept-disclaimer');
+  await app.pressButton('I understand and accept');
+  await expect(app.getControl('heading', 'Before you begin')).toBeHidden();
+
+  await app.pressButton(/^Account/);
+  await app.expectText(app.credentials.email);
+  await app.inspectScreen('account-without-device');
+
+  await app.pressButton('Sign out');
+  await app.pressButton('Back up and sign out');
+  await app.expectText('Your therapy, day and night');
+});
+
+test('a user reviews Settings and deletes the account after one failure', async ({ app, page }) => {
+  await app.openWithHistory(3);
+  await app.openTab('Settings');
+  await app.expectText('Serial number');
+  await app.inspectScreen('account-settings');
+
+  await app.pressButton('Unpair device');
+  await app.inspectScreen('account-unpair');
+  await app.pressButton('Cancel');
+
+  await page.route('**/deleteAccount', (route) => route.abort());
+  await app.pressButton('Delete account');
+  await page.getByLabel('Password', { exact: true }).fill(app.credentials.password);
+  await app.pressButton('Delete everything');
+  await expect(app.getControl('button', 'Try again')).toBeVisible();
+  await app.inspectScreen('account-deletion-failed');
+
+  await app.pressButton('Hide');
+  await app.getControl('button', 'Finish deleting').scrollIntoViewIfNeeded();
+  await app.inspectScreen('account-deletion-pending');
+
+  await page.unroute('**/deleteAccount');
+  await app.pressButton('Finish deleting');
+  await page.getByLabel('Password', { exact: true }).fill(app.credentials.password);
+  await app.pressButton('Delete everything');
+  await app.expectText(/have been deleted/);
+  await app.inspectScreen('account-deleted');
+});
+
+test('a user whose sign-in was dropped signs in again from Home', async ({ app, page }) => {
+  await app.openWithHistory(1);
+  await page.evaluate(() => {
+    const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
+    for (const key of authKeys) localStorage.removeItem(key);
+  });
+  await page.reload();
+
+  await app.pressButton('Sign in again');
+  await app.inspectScreen('account-sign-in-again');
+  await page.getByLabel('Password', { exact: true }).fill(app.credentials.password);
+  await app.pressButton('Sign in');
+  await app.expectText(/Backup has resumed/);
+});
