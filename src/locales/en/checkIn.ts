@@ -40,7 +40,7 @@ export const checkIn = {
   answered: 'Answered',
   severityValue: 'Severity %{total} of 10',
   save: 'Save check-in',
-  status: { saved: 'Saved. You can still change it.', changed: 'Changes not saved yet.' },
+  status: { saved: 'This check-in is saved', changed: 'Changes not saved yet' },
   saved: {
     title: 'Check-in saved',
     message: 'Thank you. Each one makes your trends a little clearer.',
