@@ -222,14 +222,18 @@ service cloud.firestore {
       return isInt(value, 0, 253402300799999);
     }
 
-    // A pattern counts code points, as the schemas do; size() counts an emoji twice.
+    // A pattern counts code points, as the schemas do.
     function isText(value, minLength, maxLength) {
       return value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
-    // Rules have no loops, so the labels are bounded together: 50 labels of 30 characters.
+    // Rules have no loops, so the labels are joined by a separator that no label can contain.
     function isLabelList(value) {
-      return value is list && value.size() <= 50 && value.join('').size() <= 3000;
+      let separator = '<separatorThatIsLongerThanAnyLabel>';
+      let text = value.join(separator);
+      return value == [] || (value.size() <= 50
+        && text.split(separator) == value
+        && (text + separator).matches('(?s)(.{1,30}' + separator + ')+'));
     }
 
     function isId(value) {

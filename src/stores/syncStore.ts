@@ -19,6 +19,8 @@ export interface SyncState {
   pullFailure: SyncFailure | null;
 }
 
+export type SyncProblem = SyncFailure | 'offline';
+
 export type SyncStore = StoreApi<SyncState>;
 
 export function createSyncStore(): SyncStore {
@@ -33,4 +35,18 @@ export function createSyncStore(): SyncStore {
     pushFailure: null,
     pullFailure: null,
   }));
+}
+
+export function selectRestoreProblem({ isOnline, pullFailure }: SyncState): SyncProblem | null {
+  return isOnline ? pullFailure : 'offline';
+}
+
+export function selectBackupProblem(state: SyncState): SyncProblem | null {
+  const pushFailure = state.isOnline && state.pendingCount > 0 ? state.pushFailure : null;
+  return pushFailure ?? selectRestoreProblem(state);
+}
+
+export function selectBackupStatus(state: SyncState): 'upToDate' | 'running' | 'waiting' {
+  if (state.pendingCount === 0) return 'upToDate';
+  return state.isPushing ? 'running' : 'waiting';
 }

@@ -16,6 +16,7 @@ import {
   type QueryDocumentSnapshot,
   serverTimestamp,
   setDoc,
+  setLogLevel,
   startAfter,
   startAt,
   Timestamp,
@@ -33,7 +34,10 @@ import type { RecordByTable, TableName } from '../../schemas/tables';
 
 /** Uses the Lite SDK, which has no offline queue or cache: each result is the server's answer. */
 export class FirestoreCloudStore implements CloudStore {
-  constructor(private readonly firestore: Firestore) {}
+  constructor(private readonly firestore: Firestore) {
+    // The SDK would write each failed request, including its record, to the system log.
+    setLogLevel('silent');
+  }
 
   async writeRecord<T extends TableName>(
     uid: string,
@@ -41,7 +45,9 @@ export class FirestoreCloudStore implements CloudStore {
     record: RecordByTable[T],
   ): Promise<void> {
     const reference = doc(this.getCollection(uid, table), record.id);
-    await setDoc(reference, { ...record, syncedAt: serverTimestamp() }).catch(throwCloudError);
+    // JSON turns -0 into 0. The SDK sends -0 as a double, which the rules deny for an integer.
+    const fields = JSON.parse(JSON.stringify(record)) as DocumentData;
+    await setDoc(reference, { ...fields, syncedAt: serverTimestamp() }).catch(throwCloudError);
   }
 
   async deleteRecord(uid: string, table: Deletion['table'], id: string): Promise<void> {

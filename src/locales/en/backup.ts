@@ -1,1 +1,44 @@
-export const backup = {};
+export const backup = {
+  label: 'Backup',
+  status: { upToDate: 'Up to date', running: 'Backing up', waiting: 'Waiting' },
+  lastBackup: 'Last backup',
+  noBackupYet: 'Not yet',
+  pendingChanges: 'Changes waiting',
+  noPendingChanges: 'None',
+  backUpNow: 'Back up now',
+  complete: 'Everything is backed up.',
+  incomplete: {
+    one: '1 change is still waiting. It is safe on this phone.',
+    other: '%{count} changes are still waiting. They are safe on this phone.',
+  },
+  offlineNotice: 'You are offline. Your changes are safe on this phone and will back up later.',
+  problemWithPendingChanges: '%{problem} Your changes are safe on this phone.',
+  problems: {
+    offline: 'This phone is offline. Stillmere will continue when you are back online.',
+    unavailable: 'Your backup could not be reached. Check your internet connection.',
+    timeout: 'Your backup took too long to answer. Try a stronger connection.',
+    unauthorized: 'Your sign-in is no longer valid. Please sign in again.',
+    rejected: 'Your backup did not accept a change. Check for an update to Stillmere.',
+    internal: 'Something could not be saved on this phone. Free up some storage.',
+  },
+  restore: {
+    title: 'Welcome back',
+    subtitle: 'Setting up this phone',
+    account: 'Account',
+    running: 'Restoring your backup',
+    runningMessage: 'This usually takes a few seconds.',
+    paused: 'Restore paused',
+    backupIsSafe: 'Everything in your backup is safe.',
+    contents: {
+      label: 'What comes back',
+      device: { title: 'Device and calibration', detail: 'No need to calibrate again' },
+      settings: { title: 'Therapy settings', detail: 'Just as you left them' },
+      history: { title: 'Your history', detail: 'Follows while you use the app' },
+    },
+  },
+  history: {
+    running: 'Restoring your history',
+    runningMessage: 'You can use Stillmere while earlier days fill in.',
+    paused: 'Some history is still to come',
+  },
+};
