@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/timeUnits';
 import { getNextOccurrence } from '../../src/domain/timeOfDay';
 import { LocalValueRepository } from '../../src/repositories/LocalValueRepository';
@@ -21,8 +23,7 @@ export async function storeWornElectrode({ clock, storage }: DevEnvironment): Pr
   const user = await phoneValues.readValue(SIGNED_IN_USER_VALUE);
   if (!user) throw new Error('No user is signed in');
 
-  const crashReporter = { reportError: console.error };
-  const database = new UserDatabase({ clock, storage, crashReporter }, user.uid);
+  const database = new UserDatabase({ storage, createUuid: randomUUID }, user.uid);
   const records = new RecordRepository(database, clock);
   const paired = await readPairedDevice(records);
   if (!paired) throw new Error('No device is paired');

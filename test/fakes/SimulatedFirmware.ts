@@ -9,12 +9,13 @@ import { DEFAULT_THERAPY_PROGRAM } from '../../src/domain/therapyDefaults';
 import { computeLowNightLevel, computeTherapyLevel } from '../../src/domain/therapyLevel';
 import { getMinuteOfDay, getNextOccurrence, toTimeHHmm } from '../../src/domain/timeOfDay';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../src/domain/timeUnits';
-import type {
-  DeviceCommand,
-  DeviceSettings,
-  DeviceStatus,
-  LoggedSession,
-  LoggedSleepNight,
+import {
+  type DeviceCommand,
+  deviceCommandSchema,
+  type DeviceSettings,
+  type DeviceStatus,
+  type LoggedSession,
+  type LoggedSleepNight,
 } from '../../src/schemas/deviceProtocol';
 import type { EndReason } from '../../src/schemas/therapySession';
 
@@ -89,6 +90,7 @@ export class SimulatedFirmware {
   /** Returns the rejection code, or null if the command was accepted. */
   runCommand(command: DeviceCommand): string | null {
     const { state } = this;
+    if (!deviceCommandSchema.safeParse(command).success) return 'INVALID_COMMAND';
     switch (command.name) {
       case 'start':
         return this.startSession();

@@ -1,0 +1,13 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
+
+import { BleDeviceLink } from './BleDeviceLink';
+import { createBluetoothPermissions } from './bluetoothPermissions';
+import type { DeviceLink } from '../../ports/DeviceLink';
+
+export function createBleDeviceLink(): DeviceLink {
+  return new BleDeviceLink(
+    () => new BleManager(),
+    createBluetoothPermissions(Platform, PermissionsAndroid),
+  );
+}
