@@ -6,6 +6,16 @@ import { COLORS_BY_THEME } from './src/theme/tokens';
 
 const APPLICATION_ID = 'com.stillmere.companion';
 
+const UNUSED_ANDROID_PERMISSIONS = [
+  // From Expo's project template and expo-file-system.
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  // From Notifee. The reminder is an ordinary notification on an inexact alarm.
+  'SCHEDULE_EXACT_ALARM',
+  'USE_FULL_SCREEN_INTENT',
+];
+
 const config: ExpoConfig = {
   name: 'Stillmere',
   slug: 'stillmere',
@@ -15,11 +25,15 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+  },
   android: {
     package: APPLICATION_ID,
     // Health records and the sign-in token must not reach Google's device backup.
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -35,6 +49,32 @@ const config: ExpoConfig = {
         backgroundColor: COLORS_BY_THEME.light.background,
         dark: { backgroundColor: COLORS_BY_THEME.dark.background },
       },
+    ],
+    './plugins/withUncappedLocationPermissions.ts',
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Stillmere uses Bluetooth to connect to your device and control your therapy.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Stillmere uses your approximate location to show the local weather.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    // Two years of history can reach 5.8 MB, and older records are kept.
+    ['./plugins/withAsyncStorageSize.ts', { sizeMb: 200 }],
+    [
+      'expo-build-properties',
+      // Notifee ships its core library as a local Maven repository. The path is from android/app.
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
   ],
   extra: {
