@@ -32,7 +32,7 @@ export function ConfirmationBar({ program }: { program: TherapyProgram }): React
   const hasFailed = 'code' in confirmation;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibilityWithOptions(title, { queue: true });
+    AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (

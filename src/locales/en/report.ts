@@ -30,6 +30,8 @@ export const report = {
   document: {
     period: '%{range} (%{months})',
     previousPeriod: 'Previous period: %{range}',
+    missingInsights:
+      'Insights need at least %{requiredCount} check-ins. This period has %{entryCount}.',
     noValue: '–',
     sections: {
       therapy: {

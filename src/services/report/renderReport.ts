@@ -4,6 +4,7 @@ import { REPORT_SECTIONS, type ReportData } from './reportData';
 import { buildSectionView } from './reportSections';
 import { buildSettingsView } from './reportSettings';
 import { REPORT_TEMPLATE } from './reportTemplate';
+import { MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
 import { getText } from '../../locales';
 import { describeInsights } from '../../locales/describeInsights';
 import { formatDate } from '../../locales/format';
@@ -33,6 +34,7 @@ const LABEL_NAMES = [
 
 /** One self-contained HTML document: it loads no script, font or image. */
 export function renderReport(data: ReportData): string {
+  const { insights } = data;
   return Mustache.render(REPORT_TEMPLATE, {
     appName: getText('common.appName'),
     labels: Object.fromEntries(
@@ -47,7 +49,13 @@ export function renderReport(data: ReportData): string {
       getText('report.document.previousPeriod', { range: formatReportRange(data.previous.range) }),
     settings: buildSettingsView(data.deviceState, data.uses24HourClock),
     sections: REPORT_SECTIONS.map((section) => buildSectionView(section, data)),
-    insights: describeInsights(data.insights),
+    insights: insights.kind === 'ready' ? describeInsights(insights) : [],
+    missingInsightsReason:
+      insights.kind === 'insufficientData' &&
+      getText('report.document.missingInsights', {
+        entryCount: insights.entryCount,
+        requiredCount: MIN_INSIGHT_ENTRY_COUNT,
+      }),
     notes: data.entriesWithNotes.map(({ date, total, note, triggerTags }) => ({
       date: formatDate(date, 'weekdayMonthDayYear'),
       severity: formatMetricValue('total', total),

@@ -107,6 +107,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
   <section>
     <h2>{{labels.insights}} <small>{{labels.insightsSource}}</small></h2>
     <div class="columns">{{#insights}}${INSIGHT}{{/insights}}</div>
+    {{^insights}}<p>{{missingInsightsReason}}</p>{{/insights}}
   </section>
   <footer><small>{{labels.disclaimer}}</small></footer>
   {{#notes.length}}${NOTES}{{/notes.length}}
