@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { ErrorCodeText } from './ErrorCodeText';
+import { getText } from '../../locales';
+import type { ScanProblem } from '../../stores/pairingStore';
+import type { IconName } from '../ui/Icon';
+import { MessageCard } from '../ui/MessageCard';
+
+const PROBLEM_ICONS: Record<ScanProblem, IconName> = {
+  unauthorized: 'lock',
+  off: 'bluetooth',
+  unsupported: 'smartphone',
+  locationOff: 'map-pin',
+  scanFailed: 'alert-circle',
+  noDevices: 'search',
+};
+
+interface ScanProblemCardProps {
+  problem: ScanProblem;
+  code?: string;
+}
+
+export function ScanProblemCard({ problem, code }: ScanProblemCardProps): ReactElement {
+  return (
+    <MessageCard
+      icon={PROBLEM_ICONS[problem]}
+      tone={problem === 'noDevices' ? 'primary' : 'warning'}
+      title={getText(`pairing.problems.${problem}.title`)}
+      message={getText(`pairing.problems.${problem}.message`)}
+    >
+      <ErrorCodeText code={code} />
+    </MessageCard>
+  );
+}
