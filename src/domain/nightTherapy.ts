@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 
 import { addDays } from './localDate';
 import type { NightWindow } from './nightWindow';
-import { type MinuteSpan, parseTimeHHmm } from './timeOfDay';
 import { getSessionSpanOnDate } from './therapyMinutes';
+import { type MinuteSpan, parseTimeHHmm } from './timeOfDay';
 import { MINUTES_PER_DAY } from './timeUnits';
 import type { LocalDate } from '../schemas/primitives';
 import type { TherapySession } from '../schemas/therapySession';

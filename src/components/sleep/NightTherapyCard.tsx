@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { summarizeNightTherapy } from '../../domain/nightTherapy';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useLiveSessions } from '../../hooks/useLiveSessions';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getText } from '../../locales';
 import { formatDuration } from '../../locales/format';
 import type { LocalDate } from '../../schemas/primitives';
@@ -19,7 +18,6 @@ interface NightTherapyCardProps {
 
 export function NightTherapyCard({ nightOf, storedSessions }: NightTherapyCardProps): ReactElement {
   const navigation = useNavigation();
-  const { formatTimeHHmm } = useTimeFormat();
   // Past settings are not stored, so the current night window applies to every night.
   const program = useDeviceState(selectDeviceProgram);
   const sessions = useLiveSessions(storedSessions);
@@ -30,10 +28,7 @@ export function NightTherapyCard({ nightOf, storedSessions }: NightTherapyCardPr
   );
   const subtitle =
     sessionCount === 0
-      ? getText('sleep.therapy.none', {
-          start: formatTimeHHmm(program.nightStart),
-          end: formatTimeHHmm(program.nightEnd),
-        })
+      ? getText('sleep.therapy.none')
       : getText('sleep.therapy.summary', {
           sessions: getText('common.sessionCount', { count: sessionCount }),
           duration: formatDuration(minuteCount),

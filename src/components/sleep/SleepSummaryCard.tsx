@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatSleepComparison, formatUsualValue, getDimensionLabel } from './formatSleep';
+import { formatSleepComparison, getDimensionLabel } from './formatSleep';
 import { clampNumber } from '../../domain/numbers';
 import type { UsualSleep } from '../../domain/usualSleep';
 import { getText } from '../../locales';
@@ -24,7 +24,7 @@ export function SleepSummaryCard({ night, usualSleep }: SleepSummaryCardProps): 
   const scale = clampNumber(useWindowDimensions().fontScale, 1, TYPE_SCALE.figure.maxScale);
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-center gap-3 py-1">
+      <View className="flex-row flex-wrap items-center justify-center gap-3">
         <View accessible className="grow gap-1" style={{ flexBasis: MIN_TEXT_WIDTH * scale }}>
           <AppText variant="label">{getDimensionLabel('totalSleepMin')}</AppText>
           <AppText variant="title">{formatDuration(night.totalSleepMin)}</AppText>
@@ -34,23 +34,21 @@ export function SleepSummaryCard({ night, usualSleep }: SleepSummaryCardProps): 
                 {formatSleepComparison(night, usualSleep)}
               </AppText>
               <AppText variant="caption" color="textMuted">
-                {formatUsualValue('totalSleepMin', usualSleep)}
+                {getText('sleep.usualSummary', {
+                  duration: formatDuration(usualSleep.totalSleepMin),
+                  efficiency: formatPercent(usualSleep.efficiencyPct),
+                })}
               </AppText>
             </>
           )}
         </View>
-        <View accessible className="items-center gap-1.5">
+        <View accessible>
           <ProgressRing size={RING_SIZE * scale} fraction={night.efficiencyPct / 100}>
             <AppText variant="figure">{formatPercent(night.efficiencyPct)}</AppText>
             <AppText variant="compact" weight="medium" color="textMuted">
               {getText('sleep.efficiency')}
             </AppText>
           </ProgressRing>
-          {usualSleep && (
-            <AppText variant="caption" color="textMuted">
-              {formatUsualValue('efficiencyPct', usualSleep)}
-            </AppText>
-          )}
         </View>
       </View>
     </Card>

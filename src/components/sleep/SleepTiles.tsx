@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ICON_BY_DIMENSION } from './dimensionIcons';
-import { formatUsualValue, getDimensionLabel } from './formatSleep';
+import { getDimensionLabel } from './formatSleep';
 import type { UsualSleep } from '../../domain/usualSleep';
+import { getText } from '../../locales';
 import { formatMetricValue } from '../../locales/formatMetric';
 import { SLEEP_DIMENSIONS, type SleepNight } from '../../schemas/sleepNight';
 import { StatGrid, StatTile } from '../ui/StatTile';
@@ -26,7 +27,13 @@ export function SleepTiles({ night, usualSleep }: SleepTilesProps): ReactElement
           icon={ICON_BY_DIMENSION[dimension]}
           label={getDimensionLabel(dimension)}
           value={formatMetricValue(dimension, night[dimension])}
-          detail={usualSleep ? formatUsualValue(dimension, usualSleep) : undefined}
+          detail={
+            usualSleep
+              ? getText('sleep.usually', {
+                  value: formatMetricValue(dimension, usualSleep[dimension]),
+                })
+              : undefined
+          }
         />
       ))}
     </StatGrid>

@@ -2,16 +2,12 @@ import { compareDurations } from '../../domain/durationChange';
 import type { UsualSleep } from '../../domain/usualSleep';
 import { getText } from '../../locales';
 import { formatDuration } from '../../locales/format';
-import { formatMetricValue, getMetricLabel } from '../../locales/formatMetric';
+import { getMetricLabel } from '../../locales/formatMetric';
 import type { SleepDimension, SleepNight } from '../../schemas/sleepNight';
 
 /** The metric's label, except that `latencyMin` has a shorter one that fits a tile. */
 export function getDimensionLabel(dimension: SleepDimension): string {
   return dimension === 'latencyMin' ? getText('sleep.fellAsleepIn') : getMetricLabel(dimension);
-}
-
-export function formatUsualValue(dimension: SleepDimension, usualSleep: UsualSleep): string {
-  return getText('sleep.usually', { value: formatMetricValue(dimension, usualSleep[dimension]) });
 }
 
 /** `22 min more than usual`. */

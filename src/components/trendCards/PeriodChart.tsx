@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Period } from '../../domain/periodComparison';
+import { useToday } from '../../hooks/useClockValue';
 import { getText } from '../../locales';
-import { formatDate, formatDuration } from '../../locales/format';
+import { formatDuration } from '../../locales/format';
+import { formatTrendRange } from '../../locales/formatTrend';
 import { AppText } from '../ui/AppText';
 
 const CHART_HEIGHT = 64;
@@ -26,10 +28,7 @@ export function PeriodChart({
   isRecent,
   recordedCount,
 }: PeriodChartProps): ReactElement {
-  const dates = getText('trendCards.periodDates', {
-    start: formatDate(period.startDate, 'monthDay'),
-    end: formatDate(period.endDate, 'monthDay'),
-  });
+  const dates = formatTrendRange(period, useToday());
   const average = period.value === null ? null : formatDuration(period.value);
   const label =
     average === null

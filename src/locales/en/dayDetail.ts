@@ -43,7 +43,7 @@ export const dayDetail = {
     title: 'Weather',
     average: 'Day’s average',
     noReading: 'No reading',
-    pressureDrop: 'Pressure fell by up to %{change} hPa in 24 hours.',
+    pressureDrop: 'Pressure fell %{change} hPa in 24 hours.',
     empty: 'No weather saved for this day. It is saved when you open the app with a location set.',
   },
 };

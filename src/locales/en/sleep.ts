@@ -9,6 +9,7 @@ export const sleep = {
   efficiency: 'efficiency',
   fellAsleepIn: 'Fell asleep in',
   usually: 'Usually %{value}',
+  usualSummary: 'Usually %{duration}, %{efficiency}',
   comparedWithUsual: {
     more: '%{duration} more than usual',
     less: '%{duration} less than usual',
@@ -17,7 +18,7 @@ export const sleep = {
   therapy: {
     title: 'Therapy that night',
     summary: '%{sessions} · %{duration}',
-    none: 'None from %{start} to %{end}',
+    none: 'No sessions overnight',
   },
   explanationsTitle: 'What these mean',
   explanations: {
