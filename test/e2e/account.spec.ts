@@ -1,6 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { DEMO_ACCOUNT } from '../../dev/demo/demoAccount';
+import { seedAccount } from '../../dev/demo/seedAccount';
+import { EMULATOR_SUITES } from '../../scripts/emulatorSuites';
+
+const AUTH_REQUESTS = '**/identitytoolkit.googleapis.com/**';
 
 test('a new user reads the disclaimer, creates an account and signs out', async ({ app, page }) => {
   await app.openApp();
@@ -12,6 +17,10 @@ test('a new user reads the disclaimer, creates an account and signs out', async 
   await app.pressButton('Back');
 
   await app.enterCredentials();
+  await page.route(AUTH_REQUESTS, (route) => route.abort());
+  await app.pressButton('Sign in');
+  await app.expectText(/could not reach the server/);
+  await page.unroute(AUTH_REQUESTS);
   await app.pressButton('Sign in');
   await app.expectText(/do not match/);
   await app.inspectScreen('account-sign-in-refused');
@@ -85,4 +94,20 @@ test('a user whose sign-in was dropped signs in again from Home', async ({ app, 
   await page.getByLabel('Password', { exact: true }).fill(app.credentials.password);
   await app.pressButton('Sign in');
   await app.expectText(/Backup has resumed/);
+});
+
+test('the demo patient signs in with one tap, and Home opens while Firebase stalls', async ({
+  app,
+  page,
+}) => {
+  const history = { dayCount: 1, nowMs: Date.now(), timeZone: 'America/Chicago' };
+  await seedAccount(EMULATOR_SUITES.test, { ...DEMO_ACCOUNT, ...history });
+  await app.openApp(new Date().toISOString());
+  await app.runDevControl('Sign in as demo patient');
+  await expect(app.getControl('tab', 'Home')).toBeVisible();
+
+  await page.route(AUTH_REQUESTS, () => undefined);
+  await page.reload();
+
+  await expect(app.getControl('tab', 'Home')).toBeVisible({ timeout: 20_000 });
 });

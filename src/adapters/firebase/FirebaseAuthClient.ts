@@ -33,6 +33,8 @@ const REASON_BY_CODE: Record<string, AuthFailureReason> = {
   'auth/too-many-requests': 'tooManyRequests',
   'auth/user-disabled': 'accountDisabled',
   'auth/network-request-failed': 'network',
+  // The SDK gives this code both for a failed request and for an error that the function logged.
+  'functions/internal': 'network',
   'functions/unauthenticated': 'unauthenticated',
   'functions/permission-denied': 'unauthenticated',
   'functions/failed-precondition': 'recentSignInRequired',

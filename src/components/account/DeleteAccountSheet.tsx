@@ -22,16 +22,16 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     });
     setIsStopUnconfirmed(result === 'stopUnconfirmed');
   });
+  const isRetry = form.failure !== null && pendingDeletion === 'unconfirmed';
+  const textKey = isRetry ? 'account.deletion.unconfirmed' : 'account.deletion';
   const confirmKey = isStopUnconfirmed ? 'confirmAnyway' : 'confirm';
 
   return (
     <ConfirmSheet
       isDestructive
-      title={getText('account.deletion.title')}
-      message={getText('account.deletion.message')}
-      confirmLabel={getText(
-        form.failure && pendingDeletion ? 'common.tryAgain' : `account.deletion.${confirmKey}`,
-      )}
+      title={getText(`${textKey}.title`)}
+      message={getText(`${textKey}.message`)}
+      confirmLabel={getText(isRetry ? 'common.tryAgain' : `account.deletion.${confirmKey}`)}
       // A request that has been sent cannot be cancelled.
       cancelLabel={getText(pendingDeletion ? 'account.deletion.hide' : 'common.cancel')}
       isBusy={form.isSubmitting}
@@ -41,7 +41,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         onClose();
       }}
     >
-      <PasswordField control={form.control} onSubmit={form.submitForm} />
+      <PasswordField control={form.control} />
       {isStopUnconfirmed && <StopUnconfirmedNotice />}
       {pendingDeletion === 'running' && (
         <Notice tone="primary" icon="clock" message={getText('account.deletion.running.message')} />

@@ -9,7 +9,8 @@ import { IconButton } from '../ui/IconButton';
 interface PasswordFieldProps {
   control: Control<Credentials>;
   isNewPassword?: boolean;
-  onSubmit: () => void;
+  /** Without it, the return key only closes the keyboard. */
+  onSubmit?: () => void;
 }
 
 export function PasswordField({
@@ -30,7 +31,7 @@ export function PasswordField({
       }
       secureTextEntry={!isVisible}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
-      returnKeyType="go"
+      returnKeyType={onSubmit ? 'go' : 'done'}
       onSubmitEditing={onSubmit}
       accessory={
         <IconButton

@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AuthFailureNotice } from './AuthFailureNotice';
 import { PasswordField } from './PasswordField';
@@ -8,7 +7,6 @@ import { useAppServices, useUserServices } from '../../contexts/ServicesContext'
 import { useAccountEmail } from '../../hooks/useAccountState';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { getText } from '../../locales';
-import { toAuthError } from '../../ports/AuthClient';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -18,22 +16,26 @@ export function RenewSignInSheet({ onClose }: { onClose: () => void }): ReactEle
   const { authentication } = useAppServices().account;
   const { sync } = useUserServices();
   const email = useAccountEmail();
-  const passwordReset = useMutation({ mutationFn: () => authentication.sendPasswordReset(email) });
+  const [isResetLinkSent, setIsResetLinkSent] = useState(false);
+  const resetForm = useCredentialsForm('resetPassword', async () => {
+    await authentication.sendPasswordReset(email);
+    setIsResetLinkSent(true);
+  });
   const form = useCredentialsForm('signIn', async ({ password }) => {
-    passwordReset.reset();
+    resetForm.clearErrors();
     await authentication.renewSignIn(password);
     sync.syncNow();
     showToast(getText('account.signInDropped.renewed'));
     onClose();
   });
-  const failure = passwordReset.isError ? toAuthError(passwordReset.error) : form.failure;
+  const failure = resetForm.failure ?? form.failure;
 
   return (
     <Sheet title={getText('account.signInDropped.action')} onClose={onClose}>
       <AppText>{getText('account.signInDropped.prompt', { email })}</AppText>
       <PasswordField control={form.control} onSubmit={form.submitForm} />
       {failure && <AuthFailureNotice failure={failure} />}
-      {passwordReset.isSuccess && <ResetLinkNotice email={email} />}
+      {isResetLinkSent && <ResetLinkNotice email={email} />}
       <Button
         label={getText('welcome.submit.signIn')}
         isBusy={form.isSubmitting}
@@ -42,10 +44,10 @@ export function RenewSignInSheet({ onClose }: { onClose: () => void }): ReactEle
       <Button
         variant="link"
         label={getText('welcome.forgotPassword')}
-        isBusy={passwordReset.isPending}
+        isBusy={resetForm.isSubmitting}
         onPress={() => {
           form.clearErrors();
-          passwordReset.mutate();
+          resetForm.submitForm();
         }}
       />
     </Sheet>

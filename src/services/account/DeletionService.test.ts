@@ -134,3 +134,24 @@ test('a cancelled deletion is not retried at the next start', async () => {
 
   expect(phone.authClient.hasAccount('test-uid')).toBe(true);
 });
+
+test('a second phone can remove its copy of an account that is already deleted', async () => {
+  const { phone, account } = await startSignedInAccount();
+  phone.authClient.removeAccount('test-uid');
+  phone.authClient.setCurrentUser(null);
+
+  await account.deletion.deleteAccount(password, STRICT);
+
+  expect(listUserKeys(phone)).toEqual([]);
+});
+
+test('with a dropped sign-in, a wrong password still deletes nothing', async () => {
+  const { phone, account } = await startSignedInAccount();
+  phone.authClient.setCurrentUser(null);
+
+  await expect(account.deletion.deleteAccount('wrong', STRICT)).rejects.toMatchObject({
+    reason: 'invalidCredentials',
+  });
+
+  expect(await readStoredRecords(phone, 'devices')).toHaveLength(1);
+});

@@ -25,7 +25,7 @@ export class DeletionService {
     { isStopRequired, signal }: { isStopRequired: boolean; signal?: AbortSignal },
   ): Promise<'deleted' | 'stopUnconfirmed' | 'cancelled'> {
     const { userServices } = this.activeUser.requireActiveUser();
-    await this.authentication.renewSignIn(password);
+    await this.verifyPassword(password, userServices.context.uid);
     if (signal?.aborted) return 'cancelled';
     const isStopConfirmed = await stopPairedDevice(userServices);
     if (!isStopConfirmed && isStopRequired) return 'stopUnconfirmed';
@@ -51,6 +51,21 @@ export class DeletionService {
     const { userServices } = this.activeUser.requireActiveUser();
     await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, false);
     this.setPendingDeletion(userServices, null);
+  }
+
+  /** An account that was deleted from another phone has no password left to verify. */
+  private async verifyPassword(password: string, uid: string): Promise<void> {
+    const { adapters, store } = this.context;
+    try {
+      await this.authentication.renewSignIn(password);
+    } catch (error) {
+      const isRefused = toAuthError(error).reason === 'invalidCredentials';
+      if (!isRefused || !store.getState().isSignInDropped) throw error;
+      // Without a sign-in this call deletes nothing, and succeeds only if the account is gone.
+      await adapters.authClient.deleteAccount(uid).catch(() => {
+        throw error;
+      });
+    }
   }
 
   /** Joins the request that is already running, if there is one. */
