@@ -3,6 +3,7 @@ import { LocalValueRepository } from '../repositories/LocalValueRepository';
 import { checkStorageFormat } from '../repositories/storageFormat';
 import { PHONE_KEY_PREFIX } from '../repositories/storageKeys';
 import { AccountService } from './account/AccountService';
+import { runInBackground } from './backgroundTask';
 import { PreferencesService } from './PreferencesService';
 
 export interface AppServices extends Adapters {
@@ -16,6 +17,7 @@ export async function startAppServices(adapters: Adapters): Promise<AppServices>
   await checkStorageFormat(phoneValues);
   const account = new AccountService(adapters, phoneValues);
   const preferences = new PreferencesService(phoneValues);
+  runInBackground(adapters, 'sharing.removeFiles', adapters.documentSharer.removeTemporaryFiles());
   await preferences.loadPreferences();
   await account.start();
   return { ...adapters, account, preferences };

@@ -60,5 +60,6 @@ export class UserServices {
       this.reminder.dispose(),
       this.weather.dispose(),
     ]);
+    await this.context.database.close();
   }
 }
