@@ -28,11 +28,11 @@ test.each(['Trends', 'Settings'])('the report opens from %s', async (tabName) =>
 
 test('the summary follows the period', async () => {
   await openReport();
-  expect(screen.getByText('6 of 10 over 2 check-ins')).toBeOnTheScreen();
+  expect(screen.getByText('6 of 10 · 2 check-ins')).toBeOnTheScreen();
 
   await pressControl('radio', '1 month');
 
-  expect(screen.getByText('4 of 10 from 1 check-in')).toBeOnTheScreen();
+  expect(screen.getByText('4 of 10 · 1 check-in')).toBeOnTheScreen();
 });
 
 test('the chosen period is shared, without notes by default', async () => {

@@ -4,6 +4,7 @@ import { installFakeTime } from '../../test/support/fakeTime';
 import {
   advanceTime,
   flushUpdates,
+  openTab,
   pressButton,
   pressControl,
   renderPairedApp,
@@ -21,6 +22,15 @@ async function openTherapySettings(settings: SeedOptions['settings'] = {}) {
 function getRadio(name: string) {
   return screen.getByRole('radio', { name });
 }
+
+test('the screen also opens from Settings', async () => {
+  await renderPairedApp();
+  await openTab('Settings');
+
+  await pressButton(/Therapy settings/);
+
+  expect(screen.getByText('A new length applies from the next session.')).toBeOnTheScreen();
+});
 
 describe('editing', () => {
   test('a choice is selected before it is saved', async () => {
@@ -136,7 +146,7 @@ describe('device confirmation', () => {
   });
 
   describe.each([
-    ['reject', 'Device did not accept', 'Code DEVICE_BUSY'],
+    ['reject', 'Change not accepted', 'Code DEVICE_BUSY'],
     ['ignore', 'Device did not answer', 'Code TIMEOUT'],
   ] as const)('after the fault %s', (fault, expectedTitle, expectedCode) => {
     beforeEach(async () => {

@@ -6,8 +6,7 @@ import { DayPreviewTiles } from '../components/therapySettings/DayPreviewTiles';
 import { PatternCard } from '../components/therapySettings/PatternCard';
 import { SessionTimingCard } from '../components/therapySettings/SessionTimingCard';
 import { SleepModeCard } from '../components/therapySettings/SleepModeCard';
-import { Card } from '../components/ui/Card';
-import { SwitchRow } from '../components/ui/ListRow';
+import { WeatherAdjustmentCard } from '../components/therapySettings/WeatherAdjustmentCard';
 import { Screen } from '../components/ui/Screen';
 import { useDeviceState } from '../hooks/useDeviceState';
 import { useTherapySettings } from '../hooks/useTherapySettings';
@@ -34,15 +33,10 @@ export function TherapySettingsScreen({
       <DayPreviewCard program={settings} />
       <SessionTimingCard program={settings} onEdit={editSettings} onAdjustGap={adjustGap} />
       <DayPreviewTiles program={settings} />
-      <Card>
-        <SwitchRow
-          icon="cloud"
-          title={getText('therapySettings.weather.title')}
-          subtitle={getText('therapySettings.weather.subtitle')}
-          isOn={settings.weatherAdjust}
-          onChange={(weatherAdjust) => editSettings({ weatherAdjust })}
-        />
-      </Card>
+      <WeatherAdjustmentCard
+        isOn={settings.weatherAdjust}
+        onChange={(weatherAdjust) => editSettings({ weatherAdjust })}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -6,7 +6,6 @@ import { useUserServices } from '../../contexts/ServicesContext';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
 import { getText } from '../../locales';
 import type { TherapyProgram } from '../../schemas/therapySettings';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconCircle } from '../ui/IconCircle';
@@ -20,13 +19,11 @@ const APPEARANCES = {
   unconfirmed: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
-/** The screen's footer: whether the device runs by `program`. */
+/** Whether the device runs by `program`. The text scale is capped, so the height stays constant. */
 export function ConfirmationBar({ program }: { program: TherapyProgram }): ReactElement {
   const { device } = useUserServices();
   const confirmation = useProgramConfirmation(program);
   const isNarrowLayout = useIsNarrowLayout();
-  // The bar never shrinks, because that would move content that is scrolled to its end.
-  const [minHeight, setMinHeight] = useState(MIN_TOUCH_SIZE);
   const { icon, tone } = APPEARANCES[confirmation.kind];
   const title = getText(`therapySettings.confirmation.${confirmation.kind}.title`);
   const hasFailed = 'code' in confirmation;
@@ -36,17 +33,13 @@ export function ConfirmationBar({ program }: { program: TherapyProgram }): React
   }, [title]);
 
   return (
-    <View
-      className="flex-row items-center gap-3"
-      style={{ minHeight }}
-      onLayout={(event) => setMinHeight(Math.floor(event.nativeEvent.layout.height))}
-    >
+    <View className="min-h-touch flex-row items-center gap-3">
       {!isNarrowLayout && <IconCircle icon={icon} tone={tone} size={40} />}
-      <View accessible role="status" className="flex-1">
+      <View accessible role="status" className="flex-1 gap-0.5">
         <AppText variant="subtitle" weight="bold" color={TONE_COLORS[tone].foreground}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="compact" weight="medium" color="textMuted">
           {hasFailed
             ? getText('common.deviceCode', { code: confirmation.code })
             : getText(`therapySettings.confirmation.${confirmation.kind}.detail`)}

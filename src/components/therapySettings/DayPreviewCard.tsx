@@ -37,7 +37,9 @@ export function DayPreviewCard({ program }: { program: TherapyProgram }): ReactE
         ]}
       />
       <View className="gap-1">
-        <AppText weight="bold">{summary}</AppText>
+        <AppText variant="secondary" weight="bold">
+          {summary}
+        </AppText>
         <View aria-hidden className="flex-row flex-wrap gap-x-4">
           <LegendItem name="session" />
           {program.sleepMode === 'low' && <LegendItem name="lowSession" />}

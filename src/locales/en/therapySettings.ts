@@ -46,7 +46,7 @@ export const therapySettings = {
   },
   weather: {
     title: 'Weather adjustment',
-    subtitle: 'Offers +2 intensity when air pressure drops. Nothing changes until you tap Apply.',
+    hint: 'Offers +2 intensity when air pressure drops. Nothing changes until you tap Apply.',
   },
   confirmation: {
     confirmed: {
@@ -55,7 +55,7 @@ export const therapySettings = {
     },
     saving: { title: 'Saving to your device…', detail: 'Waiting for it to confirm.' },
     waiting: { title: 'Not on device yet', detail: 'Saved. It is sent when you reconnect.' },
-    rejected: { title: 'Device did not accept' },
+    rejected: { title: 'Change not accepted' },
     unconfirmed: { title: 'Device did not answer' },
   },
 };

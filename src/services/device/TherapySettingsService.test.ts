@@ -1,5 +1,5 @@
-import { buildCalibration, buildDevice } from '../../../test/support/builders';
 import { FakePhone } from '../../../test/fakes/FakePhone';
+import { buildCalibration, buildDevice } from '../../../test/support/builders';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { readStoredRecords, seedRecords } from '../../../test/support/seedPhone';
 import {
