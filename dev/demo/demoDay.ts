@@ -56,6 +56,9 @@ export function buildDemoDay(timeline: DemoTimeline, date: LocalDate): DemoDay {
   const timeZone = isHoliday ? HOLIDAY_TIME_ZONE : timeline.timeZone;
   const userId = getProfileId(timeline.uid);
   const unit = dayOffset < REPLACEMENT_DAY_OFFSET ? REPLACED_UNIT : CURRENT_UNIT;
+  // Sessions on the return day could overlap those of the next morning in `timeline.timeZone`.
+  const isReturnDay = monthDay === HOLIDAY.end;
+  const isSkipped = new SeededRandom(`unworn/${date}`).drawBoolean(UNWORN_DAY_PROBABILITY);
   return {
     date,
     dayOffset,
@@ -64,9 +67,7 @@ export function buildDemoDay(timeline: DemoTimeline, date: LocalDate): DemoDay {
     unit,
     deviceId: getDeviceId(userId, unit.serial),
     isGap: isHoliday && monthDay >= HOLIDAY.gapStart && monthDay <= HOLIDAY.gapEnd,
-    isDeviceWorn:
-      isNearAnchor(dayOffset) ||
-      !new SeededRandom(`unworn/${date}`).drawBoolean(UNWORN_DAY_PROBABILITY),
+    isDeviceWorn: isNearAnchor(dayOffset) || !(isReturnDay || isSkipped),
   };
 }
 
