@@ -68,7 +68,7 @@ export function computeRangeMean(valuesByDate: ValuesByDate, range: DateRange): 
   return computeMeanOfDates(valuesByDate, listDatesInRange(range));
 }
 
-/** Oldest first. It creates one Date per month, because a Date per day is ten times slower. */
+/** Oldest first. It creates one Date per month, because a Date per day is much slower. */
 export function listDatesInRange(range: DateRange): LocalDate[] {
   const dates: LocalDate[] = [];
   for (const { startDate, dayCount } of listMonths(range)) {

@@ -50,9 +50,24 @@ export function useTrends(): Trends {
   const [comparisonId, setComparisonId] = useState<MetricId | null>(null);
   const [position, setPosition] = useState(INITIAL_POSITION);
 
-  const { query, series } = useMetricTrend(metricId, position.interval, today);
-  const comparison = useMetricTrend(comparisonId ?? metricId, position.interval, today);
+  const { history } = useUserServices();
+  const { interval } = position;
+  const range = getHistoryRange(today);
+  const query = useQuery(getDailyValuesQuery(history, metricId, range));
   const valuesByDate = query.data ?? NO_VALUES;
+  const series = useMemo(
+    () => buildMetricSeries(metricId, { valuesByDate, interval, today }),
+    [metricId, valuesByDate, interval, today],
+  );
+  // Without a comparison this shares `query`'s cache entry, and so reads nothing.
+  const comparisonQuery = useQuery(getDailyValuesQuery(history, comparisonId ?? metricId, range));
+  const comparisonValues = comparisonQuery.data ?? NO_VALUES;
+  const comparisonSeries = useMemo(
+    () =>
+      comparisonId &&
+      buildMetricSeries(comparisonId, { valuesByDate: comparisonValues, interval, today }),
+    [comparisonId, comparisonValues, interval, today],
+  );
   const overviewPoints = useMemo(
     () => buildOverviewSeries(valuesByDate, today),
     [valuesByDate, today],
@@ -75,7 +90,7 @@ export function useTrends(): Trends {
       endDate: visiblePoints.at(-1)?.endDate ?? today,
     },
     overviewPoints,
-    comparison: comparisonId === null ? null : comparison,
+    comparison: comparisonSeries && { query: comparisonQuery, series: comparisonSeries },
     selectMetric: (nextId) => {
       setMetricId(nextId);
       if (nextId === comparisonId) setComparisonId(metricId);
@@ -87,19 +102,4 @@ export function useTrends(): Trends {
     scrollToPoint: (index) => setPosition((current) => scrollToIndex(points, current, index)),
     zoomToPoint: (point, interval) => setPosition(zoomToRange(point, interval, valuesByDate)),
   };
-}
-
-function useMetricTrend(
-  metricId: MetricId,
-  interval: TrendInterval,
-  today: LocalDate,
-): MetricTrend {
-  const { history } = useUserServices();
-  const query = useQuery(getDailyValuesQuery(history, metricId, getHistoryRange(today)));
-  const valuesByDate = query.data ?? NO_VALUES;
-  const series = useMemo(
-    () => buildMetricSeries(metricId, { valuesByDate, interval, today }),
-    [metricId, valuesByDate, interval, today],
-  );
-  return { query, series };
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 
+import { BackupNotices } from '../components/backup/BackupNotices';
 import { InsightCards } from '../components/insights/InsightCards';
 import { TrendCards } from '../components/trendCards/TrendCards';
 import { TrendChartCard } from '../components/trends/TrendChartCard';
@@ -13,6 +14,7 @@ import { getHistoryRange } from '../domain/historyRange';
 import { METRICS } from '../domain/metrics';
 import type { TrendPoint } from '../domain/trendSeries';
 import { FINER_INTERVALS } from '../domain/trendViewport';
+import { useSyncState } from '../hooks/useSyncState';
 import { useTrends } from '../hooks/useTrends';
 import { getText } from '../locales';
 import { formatTrendRange } from '../locales/formatTrend';
@@ -21,6 +23,7 @@ import type { TabScreenProps } from '../navigation/routes';
 export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>): ReactElement {
   const trends = useTrends();
   const [isListShown, setIsListShown] = useState(false);
+  const isHistoryPending = useSyncState((state) => state.isHistoryPending);
   const { query, today } = trends;
   const { group } = METRICS[trends.series.metricId];
 
@@ -61,6 +64,7 @@ export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>): ReactEle
         <TrendList trends={trends} fallback={fallback} onOpenPoint={openPoint} />
       ) : (
         <>
+          {isHistoryPending && <BackupNotices />}
           <TrendPickers trends={trends} />
           {query.isError || query.data?.size === 0 ? (
             fallback

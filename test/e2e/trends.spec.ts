@@ -3,6 +3,12 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 
+async function openTrends(app: AppDriver, dayCount: number) {
+  await app.openWithHistory(dayCount);
+  await app.openTab('Trends');
+  await expect(app.page.getByText('Restoring your history')).toHaveCount(0);
+}
+
 function chooseOption(app: AppDriver, name: string) {
   return app.getControl('radio', name).click();
 }
@@ -21,9 +27,7 @@ async function tapPlot(app: AppDriver, xFraction: number) {
 }
 
 test('a patient goes from two years at a glance to one day', async ({ app, page }) => {
-  await app.openWithHistory(800);
-  await app.openTab('Trends');
-  await app.expectText('Lowest');
+  await openTrends(app, 800);
   await app.inspectScreen('trends-therapy-days');
 
   await chooseOption(app, 'Severity');
@@ -50,22 +54,22 @@ test('a patient goes from two years at a glance to one day', async ({ app, page 
   await app.pressButton('Show these days');
   await app.expectText('Feb 4 – 17, 2026');
   await app.pressButton('List view');
-  await expect(app.getControl('button', /^Wed, Feb 11, 2026/)).toBeInViewport();
-  await app.inspectScreen('trends-list-days');
-
   await app.pressButton(/^Wed, Feb 11, 2026/);
-  await expect(app.getControl('button', 'Back')).toBeVisible();
+  await expect(app.getControl('heading', 'Wed, Feb 11')).toBeVisible();
+
+  await app.pressButton('Back');
+  await app.inspectScreen('trends-list-days');
 });
 
 test('a patient compares metrics and reads them as a list', async ({ app }) => {
-  await app.openWithHistory(200);
-  await app.openTab('Trends');
+  await openTrends(app, 200);
   await chooseOption(app, '1 week');
   await app.pressButton('Earlier dates');
   await app.pressButton('Compare with');
   await app.inspectScreen('trends-comparison-sheet');
   await chooseOption(app, 'Overall severity');
   await app.expectText('Overall severity, right scale');
+  await app.getControl('radio', 'Therapy').scrollIntoViewIfNeeded();
   await app.inspectScreen('trends-comparison');
 
   await app.pressButton('Back to today');
@@ -85,11 +89,15 @@ test('a patient compares metrics and reads them as a list', async ({ app }) => {
   await chooseOption(app, '24-hour change');
   await chooseOption(app, '1 day');
   await app.inspectScreen('trends-pressure-change');
+
+  await chooseOption(app, 'Severity');
+  await app.pressButton(/Change what is shown/);
+  await chooseOption(app, 'Mood');
+  await app.inspectScreen('trends-mood-days');
 });
 
 test('a new patient is told how to fill the chart', async ({ app }) => {
-  await app.openWithHistory(0);
-  await app.openTab('Trends');
+  await openTrends(app, 0);
   await app.expectText('No treatment recorded yet');
   await app.inspectScreen('trends-empty');
 });

@@ -13,7 +13,7 @@ import type { TrendPoint } from '../../domain/trendSeries';
 import type { TrendViewport } from '../../domain/trendViewport';
 import type { DateRange } from '../../schemas/primitives';
 
-const BAR_HEIGHT_RANGE = [8, 30];
+const BAR_HEIGHT_RANGE = [6, 30];
 /** The frame extends this far beyond the dates that it encloses. */
 const FRAME_PADDING = 6;
 

@@ -45,7 +45,7 @@ export const PlotPage = memo(function PlotPage({
       style={{
         position: 'absolute',
         left: firstIndex * pointWidth,
-        width: visibleCount * pointWidth,
+        width: Math.round(visibleCount * pointWidth),
         height: PLOT_HEIGHT,
       }}
     >

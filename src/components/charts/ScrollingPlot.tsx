@@ -41,7 +41,8 @@ export function ScrollingPlot({
   const { pointCount, visibleCount, firstIndex, maxFirstIndex, selectedIndex } = viewport;
   const { offset, setOffset, settleOffset } = scroll;
   const [width, setWidth] = useState(0);
-  const pointWidth = width / visibleCount;
+  // react-native-svg truncates a fractional width, which would leave a gap between pages.
+  const pointWidth = Math.floor(width) / visibleCount;
   const pixelRatio = PixelRatio.get();
 
   const settledPage = Math.floor(firstIndex / visibleCount);

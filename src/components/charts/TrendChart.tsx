@@ -32,7 +32,7 @@ export function TrendChart({ trends }: { trends: Trends }): ReactElement {
   }
 
   return (
-    <View className="gap-2">
+    <View className="-mt-1 gap-1">
       <View
         accessible
         role="img"

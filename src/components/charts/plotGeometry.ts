@@ -4,7 +4,7 @@ import { area, line } from 'd3-shape';
 import type { MetricSeries } from '../../domain/metricSeries';
 import { toAxisValue } from '../../domain/valueAxis';
 
-export const PLOT_HEIGHT = 156;
+export const PLOT_HEIGHT = 144;
 /** Room above and below the axis for a dot and for half of a tick label. */
 export const PLOT_INSET = 8;
 

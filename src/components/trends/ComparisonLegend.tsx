@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { formatComparisonValue } from './formatComparisonValue';
+import { formatComparisonValue, formatLabeledComparison } from './formatComparisonValue';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { MetricTrend } from '../../hooks/useTrends';
 import { getText } from '../../locales';
@@ -33,7 +33,12 @@ export function ComparisonLegend({
           strokeDasharray={COMPARISON_DASH}
         />
       </Svg>
-      <View accessible className="flex-1">
+      <View
+        accessible
+        role="group"
+        aria-label={formatLabeledComparison(comparison, selectedIndex)}
+        className="flex-1"
+      >
         <AppText variant="caption" weight="semibold" color="chartComparison">
           {getText('trends.comparison.legend', {
             metric: getMetricLabel(comparison.series.metricId),

@@ -5,6 +5,7 @@ import { ComparisonLegend } from './ComparisonLegend';
 import { ComparisonSheet } from './ComparisonSheet';
 import { MetricTitle } from './MetricTitle';
 import { PointReadout } from './PointReadout';
+import { ScoreScaleNote } from './ScoreScaleNote';
 import { SummaryTiles } from './SummaryTiles';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
@@ -66,6 +67,7 @@ export function TrendChartCard({
         )}
         <TrendChart key={trends.position.interval} trends={trends} />
         <SummaryTiles metricId={series.metricId} points={trends.visiblePoints} />
+        <ScoreScaleNote metricId={series.metricId} color="chartLabel" />
       </Card>
       <View className="flex-row flex-wrap gap-2">
         <Button

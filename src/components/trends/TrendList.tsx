@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { MetricTitle } from './MetricTitle';
+import { ScoreScaleNote } from './ScoreScaleNote';
 import { TrendListRow } from './TrendListRow';
 import { TrendPickers } from './TrendPickers';
 import { buildTrendListItems, type TrendListItem } from '../../domain/trendListItems';
@@ -66,6 +67,7 @@ export function TrendList({ trends, fallback, onOpenPoint }: TrendListProps): Re
             <View className="flex-row px-1">
               <MetricTitle trends={trends} color="primary" />
             </View>
+            <ScoreScaleNote metricId={trends.series.metricId} color="textMuted" />
           </View>
         }
         ListEmptyComponent={fallback}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatComparisonValue } from './formatComparisonValue';
+import { formatLabeledComparison } from './formatComparisonValue';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
-import { getText } from '../../locales';
-import { getMetricLabel } from '../../locales/formatMetric';
 import {
   describePointMean,
   formatPointDates,
@@ -36,12 +34,7 @@ export function TrendListRow({
   const value = formatPointValue(metricId, point.value);
   const mean = describePointMean(metricId, point, interval);
   const meanText = [mean?.dayCount, mean?.total].filter(Boolean).join(' · ');
-  const comparisonText =
-    comparison &&
-    getText('trends.labeledValue', {
-      label: getMetricLabel(comparison.series.metricId),
-      value: formatComparisonValue(comparison, pointIndex),
-    });
+  const comparisonText = comparison && formatLabeledComparison(comparison, pointIndex);
 
   return (
     <Touchable
@@ -64,7 +57,7 @@ export function TrendListRow({
           )}
         </View>
         {mean && (
-          <View className="flex-row justify-between gap-x-3">
+          <View className="flex-row flex-wrap-reverse justify-between gap-x-3">
             <AppText variant="caption" color="textMuted" className="shrink">
               {meanText}
             </AppText>

@@ -23,7 +23,7 @@ export function TrendPickers({ trends }: { trends: Trends }): ReactElement {
             label={getText(`trends.groups.${group}`)}
             isSelected={group === METRICS[trends.series.metricId].group}
             onPress={() => trends.selectMetric(MAIN_METRIC_IDS[group])}
-            className="grow !px-1"
+            className="grow !px-1.5"
           />
         ))}
       </View>

@@ -17,6 +17,7 @@ import type { HistoryTableName, RecordByTable } from '../../schemas/tables';
 import type { TherapySession } from '../../schemas/therapySession';
 import type { WeatherSnapshot } from '../../schemas/weatherSnapshot';
 import type { DeviceState } from '../../stores/deviceStore';
+import type { SyncStore } from '../../stores/syncStore';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { UserContext } from '../userContext';
 
@@ -25,16 +26,18 @@ export class HistoryService {
   constructor(
     private readonly context: UserContext,
     private readonly device: DeviceServices,
+    private readonly syncStore?: SyncStore,
   ) {
-    // A download without sessions writes no record, yet turns gaps into days of 0 minutes.
-    // The store has the lifetime of this service, so the subscription needs no disposal.
+    // These events turn gaps into days of 0 minutes without writing a record. The stores have
+    // the lifetime of this service, so the subscriptions need no disposal.
+    const reportChange = (): void => context.database.changeListeners.emit('therapySessions');
     device.store.subscribe((state, previousState) => {
-      if (
-        state.lastDownloadAt !== previousState.lastDownloadAt &&
-        this.getLastDownloadDate(state) !== this.getLastDownloadDate(previousState)
-      ) {
-        context.database.changeListeners.emit('therapySessions');
-      }
+      if (state.lastDownloadAt === previousState.lastDownloadAt) return;
+      if (this.getLastDownloadDate(state) !== this.getLastDownloadDate(previousState))
+        reportChange();
+    });
+    syncStore?.subscribe((state, previousState) => {
+      if (state.isHistoryPending !== previousState.isHistoryPending) reportChange();
     });
   }
 
@@ -75,6 +78,8 @@ export class HistoryService {
 
   private async getDailyTherapyMinutes(range?: DateRange): Promise<ValuesByDate> {
     const minutesByDate = sumTherapyMinutesByDate(await this.device.sessions.listSessions(range));
+    // During a restore, a day's sessions may not have arrived yet.
+    if (this.syncStore?.getState().isHistoryPending) return minutesByDate;
     const recordedRange = getRecordedRange(
       await this.listBoundarySessions(),
       this.getLastDownloadDate(this.device.store.getState()),
