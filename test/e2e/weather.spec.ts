@@ -2,8 +2,14 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 
-test('a pressure drop is applied on Weather and reverted on Home', async ({ app }) => {
-  await app.openWithHistory(14);
+test('after a failed fetch, a pressure drop is applied and then reverted', async ({ app }) => {
+  await app.openWithHistory(14, '2027-01-14T09:41:00-06:00');
+  await app.runDevControl('Weather failure');
+  await app.openTab('Weather');
+  await app.expectText(/Showing the reading from/);
+  await app.inspectScreen('weather-failure');
+
+  await app.runDevControl('Skip 1 day');
   await app.runDevControl('Pressure drop');
   await app.openTab('Weather');
   await app.expectText('−8 hPa');
@@ -21,11 +27,6 @@ test('a pressure drop is applied on Weather and reverted on Home', async ({ app 
   await app.inspectScreen('weather-home-return');
   await app.pressButton('Go back to 0');
   await expect(app.page.getByText('Pressure has steadied')).toBeHidden();
-
-  await app.runDevControl('Weather failure');
-  await app.openTab('Weather');
-  await app.expectText(/Showing the reading from/);
-  await app.inspectScreen('weather-failure');
 });
 
 test('a user who refuses the location permission enters a ZIP code', async ({ app }) => {

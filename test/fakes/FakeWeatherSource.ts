@@ -5,7 +5,7 @@ import type { WeatherReading } from '../../src/schemas/weatherSnapshot';
 export const STEADY_READING: WeatherReading = {
   tempC: 4,
   humidityPct: 52,
-  pressureHpa: 1017,
+  pressureHpa: 1019,
   pressureChange24h: 0.4,
 };
 

@@ -46,14 +46,14 @@ export function FetchFailure({
           label={getText('common.tryAgain')}
           isBusy={isFetching}
           onPress={() => weather.requestRetry()}
-          className="grow"
+          className="shrink grow"
         />
       )}
       {remedies.includes('changeLocation') && (
         <Button
           label={getText('weather.location.choose')}
           onPress={onChangeLocation}
-          className="grow"
+          className="shrink grow"
         />
       )}
     </>

@@ -48,7 +48,7 @@ function PhoneLocationOption({ onSelected }: LocationFormProps): ReactElement {
             onPress={() =>
               runInBackground(context, 'openSystemSettings', context.openSystemSettings())
             }
-            className="grow"
+            className="shrink grow"
           />
         </Notice>
       ) : (
@@ -74,7 +74,6 @@ function ZipCodeOption({ onSelected }: LocationFormProps): ReactElement {
     <>
       <TextField
         label={getText('weather.location.zipCodeLabel')}
-        placeholder={getText('weather.location.zipCodePlaceholder')}
         value={text}
         errorMessage={
           result && result !== 'selected' ? getText(`weather.location.${result}`) : undefined

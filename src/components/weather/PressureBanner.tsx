@@ -69,7 +69,7 @@ function BannerContent({ banner }: { banner: PressureBannerState }): ReactElemen
               (banner.kind === 'returnOffered' && banner.block !== null)
             }
             onPress={() => change.mutate(banner)}
-            className="grow"
+            className="shrink grow"
           />
         )}
         {banner.kind === 'increaseBlocked' && banner.block === 'adjustmentOff' && (
@@ -77,7 +77,7 @@ function BannerContent({ banner }: { banner: PressureBannerState }): ReactElemen
             label={getText('weather.banner.openSettings')}
             variant="surface"
             onPress={() => navigation.navigate('TherapySettings')}
-            className="grow"
+            className="shrink grow"
           />
         )}
         {banner.kind !== 'returnOffered' && (
@@ -88,7 +88,7 @@ function BannerContent({ banner }: { banner: PressureBannerState }): ReactElemen
             variant="surface"
             onPress={() => dismissal.mutate(true)}
             isDisabled={change.isPending}
-            className="grow"
+            className="shrink grow"
           />
         )}
       </Notice>

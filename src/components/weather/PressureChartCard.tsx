@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PLOT_HEIGHT, PressurePlot } from './PressurePlot';
+import { PRESSURE_PLOT_HEIGHT, PressurePlot } from './PressurePlot';
 import { addDays } from '../../domain/localDate';
 import {
   buildPressureSegments,
@@ -24,7 +24,7 @@ const PAST_DAY_COUNT = RECENT_DAY_COUNT - 1;
 
 export function PressureChartCard(): ReactElement {
   return (
-    <QueryContent query={useRecentSnapshots()} loadingHeight={PLOT_HEIGHT}>
+    <QueryContent query={useRecentSnapshots()} loadingHeight={PRESSURE_PLOT_HEIGHT}>
       {(snapshots) => (
         <Card variant="chart" label={getText('weather.chart.label')}>
           <PressureChart segments={buildPressureSegments(snapshots)} />
@@ -59,7 +59,7 @@ function PressureChart({ segments }: { segments: PressurePoint[][] }): ReactElem
   return (
     <>
       <View accessible role="img" aria-label={description} className="flex-row gap-1.5">
-        <View className="items-end justify-between" style={{ height: PLOT_HEIGHT }}>
+        <View className="items-end justify-between" style={{ height: PRESSURE_PLOT_HEIGHT }}>
           <AxisLabel text={pressureBounds[1]} />
           <AxisLabel text={pressureBounds[0]} />
         </View>

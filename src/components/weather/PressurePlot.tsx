@@ -6,11 +6,9 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { PressurePoint } from '../../domain/pressureSeries';
-import { TYPE_SCALE } from '../../theme/tokens';
+import { PLOT_INSET } from '../charts/plotGeometry';
 
-export const PLOT_HEIGHT = 96;
-/** Centres each grid line on its axis label, and leaves room for the latest point's marker. */
-const PLOT_INSET = TYPE_SCALE.compact.lineHeight / 2;
+export const PRESSURE_PLOT_HEIGHT = 96;
 
 interface PressurePlotProps {
   segments: readonly PressurePoint[][];
@@ -26,7 +24,10 @@ export function PressurePlot({
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const timeScale = scaleLinear(timeBounds, [PLOT_INSET, width - PLOT_INSET]).clamp(true);
-  const pressureScale = scaleLinear(pressureBounds, [PLOT_HEIGHT - PLOT_INSET, PLOT_INSET]);
+  const pressureScale = scaleLinear(pressureBounds, [
+    PRESSURE_PLOT_HEIGHT - PLOT_INSET,
+    PLOT_INSET,
+  ]);
   const getX = (point: PressurePoint): number => timeScale(point.observedAt);
   const getY = (point: PressurePoint): number => pressureScale(point.pressureHpa);
   const buildPath = line(getX, getY).curve(curveMonotoneX);
@@ -35,10 +36,10 @@ export function PressurePlot({
 
   return (
     <View
-      style={{ height: PLOT_HEIGHT }}
+      style={{ height: PRESSURE_PLOT_HEIGHT }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <Svg width={width} height={PLOT_HEIGHT}>
+      <Svg width={width} height={PRESSURE_PLOT_HEIGHT}>
         {pressureBounds.map(pressureScale).map((y) => (
           <Line key={y} x1={0} x2={width} y1={y} y2={y} stroke={colors.chartGrid} />
         ))}
