@@ -80,7 +80,7 @@ export class UserDatabase {
     return [];
   }
 
-  /** An item for everything in `partition` that can have been queued, which excludes an open session. */
+  /** An item for each record and deletion of `partition`, except a running session. */
   private async buildQueueItems(partition: Partition): Promise<SyncQueueItem[]> {
     const recordsById = await this.readPartition(partition);
     const deletionsById = await this.readPartition(DELETIONS_PARTITION);

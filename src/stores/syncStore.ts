@@ -11,11 +11,11 @@ export interface SyncState {
   restoreProgress: number;
   isOnline: boolean;
   isPushing: boolean;
+  isPulling: boolean;
   pendingCount: number;
   /** When the cloud was last known to hold every change of this phone. */
   lastBackupAt: number | null;
   pushFailure: SyncFailure | null;
-  /** Null while a pull is running. */
   pullFailure: SyncFailure | null;
 }
 
@@ -30,6 +30,7 @@ export function createSyncStore(): SyncStore {
     restoreProgress: 0,
     isOnline: true,
     isPushing: false,
+    isPulling: false,
     pendingCount: 0,
     lastBackupAt: null,
     pushFailure: null,
@@ -37,13 +38,14 @@ export function createSyncStore(): SyncStore {
   }));
 }
 
-export function selectRestoreProblem({ isOnline, pullFailure }: SyncState): SyncProblem | null {
-  return isOnline ? pullFailure : 'offline';
+export function selectRestoreProblem(state: SyncState): SyncProblem | null {
+  if (!state.isOnline) return 'offline';
+  return state.isPulling ? null : state.pullFailure;
 }
 
 export function selectBackupProblem(state: SyncState): SyncProblem | null {
-  const pushFailure = state.isOnline && state.pendingCount > 0 ? state.pushFailure : null;
-  return pushFailure ?? selectRestoreProblem(state);
+  if (!state.isOnline) return 'offline';
+  return state.pendingCount > 0 ? state.pushFailure : selectRestoreProblem(state);
 }
 
 export function selectBackupStatus(state: SyncState): 'upToDate' | 'running' | 'waiting' {

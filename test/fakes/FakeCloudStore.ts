@@ -20,7 +20,7 @@ export type CloudFault =
 export class FakeCloudStore implements CloudStore {
   backend = new FakeCloudBackend();
   fault: CloudFault | null = null;
-  /** Limits `fault` to the requests for one table. */
+  /** Limits `fault` to the requests that read or write the documents of one table. */
   faultTable: TableName | null = null;
   private readonly delayedOperations: (() => unknown)[] = [];
 
@@ -43,7 +43,7 @@ export class FakeCloudStore implements CloudStore {
   }
 
   countRecords(uid: string, table: TableName): Promise<number> {
-    return this.sendRequest(table, () => this.backend.listRecords(uid, table).length);
+    return this.sendRequest(null, () => this.backend.listRecords(uid, table).length);
   }
 
   readServerTime(): Promise<number> {

@@ -38,7 +38,7 @@ export const backup = {
   },
   history: {
     running: 'Restoring your history',
-    runningMessage: 'You can use Stillmere while earlier days fill in.',
+    runningMessage: 'You can use Stillmere in the meantime.',
     paused: 'Some history is still to come',
   },
 };

@@ -25,13 +25,15 @@ export class PullTask {
   private async runPull(): Promise<void> {
     const { requests, store } = this.context;
     if (!requests.isEnabled()) return;
-    store.setState({ pullFailure: null, restoreProgress: 0 });
+    store.setState({ isPulling: true, restoreProgress: 0 });
     try {
       await pullChanges(this.context);
       await saveBackupTime(this.context);
+      store.setState({ isPulling: false, pullFailure: null });
       this.retryTimer.resetBackoff();
     } catch (error) {
-      store.setState({ pullFailure: handleSyncError(this.context, error, 'sync.pull') });
+      const pullFailure = handleSyncError(this.context, error, 'sync.pull');
+      store.setState({ isPulling: false, pullFailure });
       this.retryTimer.scheduleRetry();
     }
   }
