@@ -11,6 +11,7 @@ import { MAX_INTENSITY_OFFSET, MIN_INTENSITY_OFFSET } from '../../schemas/therap
 import { selectIsConnected, selectLiveStatus } from '../../stores/deviceStore';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { CardFigure } from '../ui/CardFigure';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { Slider } from '../ui/Slider';
@@ -52,12 +53,7 @@ export function IntensityCard(): ReactElement {
     <Card
       label={label}
       accessory={
-        <View className="shrink flex-row items-baseline gap-1.5">
-          <AppText variant="figure">{formatSignedNumber(previewOffset ?? offset)}</AppText>
-          <AppText variant="secondary" color="textMuted" className="shrink">
-            {getDetailText()}
-          </AppText>
-        </View>
+        <CardFigure value={formatSignedNumber(previewOffset ?? offset)} suffix={getDetailText()} />
       }
     >
       <View className="-mt-1.5">

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getElapsedMinutes } from '../../domain/provisionalSession';
 import { sumTherapyMinutesByDate } from '../../domain/therapyMinutes';
-import { useClockValue, useCurrentMinuteMs, useToday } from '../../hooks/useClockValue';
+import { useClockValue, useToday } from '../../hooks/useClockValue';
+import { useLiveSessions } from '../../hooks/useLiveSessions';
 import { useSessionsOnDate } from '../../hooks/useSessionsOnDate';
 import { getText } from '../../locales';
 import { formatDuration } from '../../locales/format';
@@ -14,6 +14,7 @@ import { DayStrip } from '../charts/DayStrip';
 import { toStripSession } from '../charts/toStripSession';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { CardFigure } from '../ui/CardFigure';
 import { Icon } from '../ui/Icon';
 import { QueryContent } from '../ui/QueryContent';
 import { Touchable } from '../ui/Touchable';
@@ -34,13 +35,8 @@ function TodaySessions({
 }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const nowMs = useCurrentMinuteMs();
   const nowMinute = useClockValue(getCurrentMinuteOfDay);
-  const sessions = storedSessions.map((session) =>
-    session.endReason === null
-      ? { ...session, actualMinutes: getElapsedMinutes(session, nowMs) }
-      : session,
-  );
+  const sessions = useLiveSessions(storedSessions);
   const duration = formatDuration(sumTherapyMinutesByDate(sessions).get(today) ?? 0);
   const sessionCount = getText('common.sessionCount', { count: sessions.length });
 
@@ -48,14 +44,7 @@ function TodaySessions({
     <Touchable onPress={() => navigation.navigate('DayDetail', { date: today })}>
       <Card
         label={getText('common.today')}
-        accessory={
-          <View className="flex-row items-baseline gap-1.5">
-            <AppText variant="figure">{duration}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {getText('home.today.soFar')}
-            </AppText>
-          </View>
-        }
+        accessory={<CardFigure value={duration} suffix={getText('home.today.soFar')} />}
       >
         <DayStrip
           label={getText('home.today.stripLabel', { sessions: sessionCount, duration })}

@@ -59,7 +59,7 @@ export function Button({
       onPress={() => {
         if (!isBusy) onPress();
       }}
-      className={`flex-row items-center justify-center gap-2 rounded-button px-4 ${size === 'large' ? 'py-4' : 'py-3'} ${backgroundClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button px-4 ${size === 'large' ? 'py-4' : 'py-3'} ${backgroundClass} ${className}`}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : iconElement}
       <AppText
