@@ -7,7 +7,7 @@ const MIN_MEAN_DIFFERENCE = 1;
 /** Above the usual 2, because a flare spans days and makes consecutive scores dependent. */
 const STANDARD_ERROR_THRESHOLD = 3.5;
 
-export interface GroupSummary {
+interface GroupSummary {
   dayCount: number;
   /** Null for an empty group. */
   meanScore: number | null;

@@ -11,10 +11,9 @@ const STARTER_TAG_LABELS = [
   'Stress',
   'Poor sleep',
   'Overexertion',
-  'Weather',
-  'Sitting too long',
-  'Illness',
   'Travel',
+  'Weather change',
+  'Illness',
 ];
 
 export function findTagLabel(labels: readonly string[], text: string): string | undefined {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSeverityEntry, TEST_NOW_MS, TEST_UID } from '../../test/support/builders';
-import { getScoreText } from '../../test/support/checkInForm';
+import { getScoreText, setScore } from '../../test/support/checkInForm';
 import { installFakeTime, setTime } from '../../test/support/fakeTime';
 import {
   advanceTime,
@@ -13,6 +13,7 @@ import {
   typeText,
 } from '../../test/support/renderApp';
 import { chooseDay, renderCheckIn } from '../../test/support/renderCheckIn';
+import { readStoredRecords } from '../../test/support/seedPhone';
 
 installFakeTime();
 
@@ -124,4 +125,18 @@ test.each([
   await pressButton(answer);
 
   expect(getNoteField()).toHaveDisplayValue(expectedNote);
+});
+
+test('an edit after discarding is saved without the discarded input', async () => {
+  const phone = await renderCheckIn({ note: 'Stiff' });
+  await typeText('Note', 'Stiff neck');
+  await pressButton('Discard changes');
+  await pressButton('Discard');
+
+  await setScore('Mood', 6);
+  await pressButton('Save check-in');
+
+  expect(await readStoredRecords(phone, 'severityEntries')).toMatchObject([
+    { mood: 6, note: 'Stiff' },
+  ]);
 });

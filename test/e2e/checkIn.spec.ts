@@ -43,6 +43,7 @@ test('a check-in is filled in, saved, reopened and deleted', async ({ app }) => 
   await app.inspectScreen('check-in-saved');
 
   await app.pressButton('Done');
+  await app.inspectScreen('check-in-home-card');
   await app.pressButton('Checked in today, Severity 5 of 10');
   await expect(app.getControl('textbox', 'Note')).toHaveValue('Stiff until noon.');
   await app.inspectScreen('check-in-reopened');
@@ -82,8 +83,13 @@ test('insights ask for more check-ins in a new account', async ({ app }) => {
 test('insights compare groups and explain their method', async ({ app }) => {
   await app.openWithHistory(150);
   await app.openTab('Trends');
+  await app.expectText(/More · \d\d days/);
+  await app.expectText(/Drop · \d\d days/);
   await scrollToHeading(app, 'Therapy and severity');
   await app.inspectScreen('insights-cards');
+
+  await scrollToHeading(app, 'Triggers on hard days');
+  await app.inspectScreen('insights-triggers');
 
   await app.pressButton('How this is worked out: Therapy and severity');
   await app.expectText('split in two');

@@ -31,7 +31,7 @@ export function ReminderPermissionNotice(): ReactElement | null {
         variant="surface"
         size="small"
         label={getText(isDenied ? 'common.openSystemSettings' : 'reminder.permission.allow')}
-        className="grow"
+        className="shrink grow"
         onPress={remedy.mutate}
       />
     </Notice>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ScoreFigure } from './ScoreFigure';
 import { computeSeverityTotal } from '../../domain/checkIn';
 import type { CheckInControl } from '../../hooks/useCheckInForm';
 import { getText } from '../../locales';
 import { MAX_SCORE, SCORE_NAMES } from '../../schemas/severityEntry';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { CardFigure } from '../ui/CardFigure';
 
 interface SaveBarProps {
   control: CheckInControl;
@@ -24,7 +24,7 @@ export function SaveBar({ control, isSaving, onSave }: SaveBarProps): ReactEleme
       : { label: getText('checkIn.answered'), value: scores.length, max: SCORE_NAMES.length };
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <View accessible className="min-w-20">
         <AppText
           variant="compact"
@@ -34,12 +34,12 @@ export function SaveBar({ control, isSaving, onSave }: SaveBarProps): ReactEleme
         >
           {label}
         </AppText>
-        <ScoreFigure value={value} max={max} />
+        <CardFigure value={String(value)} suffix={getText('metrics.units.score', { max })} />
       </View>
       <Button
         label={getText('checkIn.save')}
         isBusy={isSaving}
-        className="flex-1"
+        className="shrink grow"
         onPress={onSave}
       />
     </View>

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { ScoreFigure } from './ScoreFigure';
 import { getText } from '../../locales';
 import { MAX_SCORE } from '../../schemas/severityEntry';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { CardFigure } from '../ui/CardFigure';
 import { MessageCard } from '../ui/MessageCard';
 
 interface SavedCheckInProps {
@@ -32,7 +32,10 @@ export function SavedCheckIn({ total, onDone, onEdit }: SavedCheckInProps): Reac
         className="mb-1 flex-row flex-wrap items-center justify-between gap-x-3 rounded-input bg-surfaceInset px-4 py-3"
       >
         <AppText variant="label">{getText('checkIn.severity')}</AppText>
-        <ScoreFigure value={total} max={MAX_SCORE} />
+        <CardFigure
+          value={String(total)}
+          suffix={getText('metrics.units.score', { max: MAX_SCORE })}
+        />
       </View>
       <Button label={getText('common.done')} onPress={onDone} />
       <Button variant="link" label={getText('checkIn.saved.edit')} onPress={onEdit} />

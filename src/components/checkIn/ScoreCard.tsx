@@ -27,7 +27,7 @@ export function ScoreCard({ control, name }: ScoreCardProps): ReactElement {
 
   return (
     <Card>
-      <View className="gap-0.5">
+      <View className="-my-1 gap-0.5">
         <View className="min-h-8 flex-row items-center justify-between gap-3">
           <AppText role="heading" variant="heading" className="shrink">
             {label}

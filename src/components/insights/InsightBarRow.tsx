@@ -4,31 +4,27 @@ import { View } from 'react-native';
 import type { InsightBar } from '../../locales/describeInsights';
 import { AppText } from '../ui/AppText';
 
-/** The rest of the row is left for the value. */
-const MAX_BAR_WIDTH_PCT = 74;
-
 interface InsightBarRowProps {
   bar: InsightBar;
-  /** The fraction of the card's longest bar. */
+  /** The fraction of the card's longest bar, which fills its row. */
   maxFraction: number;
   colorClass: 'bg-primary' | 'bg-accent';
 }
 
 export function InsightBarRow({ bar, maxFraction, colorClass }: InsightBarRowProps): ReactElement {
+  const lengthPct = maxFraction === 0 ? 0 : (bar.fraction / maxFraction) * 100;
   return (
-    <View accessible className="flex-row items-center gap-2">
-      <AppText variant="secondary" color="textMuted" className="w-[42%] min-w-32">
+    <View accessible className="flex-row items-center">
+      <AppText variant="secondary" color="textMuted" className="mr-2 w-[42%] min-w-32">
         {bar.label}
       </AppText>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-        {bar.fraction > 0 && (
-          <View
-            className={`h-3 min-w-1 rounded-full ${colorClass}`}
-            style={{ width: `${(bar.fraction / maxFraction) * MAX_BAR_WIDTH_PCT}%` }}
-          />
-        )}
-        <AppText weight="extrabold">{bar.valueText}</AppText>
-      </View>
+      {lengthPct > 0 && (
+        <View className={`mr-2 h-3 rounded-full ${colorClass}`} style={{ flexGrow: lengthPct }} />
+      )}
+      <AppText weight="extrabold" className="min-w-8">
+        {bar.valueText}
+      </AppText>
+      <View style={{ flexGrow: 100 - lengthPct }} />
     </View>
   );
 }

@@ -51,6 +51,7 @@ export function InsightCard({ description, children }: InsightCardProps): ReactE
       {isMethodOpen && (
         <Sheet title={getText('insights.method.title')} onClose={() => setIsMethodOpen(false)}>
           <AppText variant="label">{label}</AppText>
+          <AppText>{getText('insights.method.range')}</AppText>
           {methodParagraphs.map((paragraph) => (
             <AppText key={paragraph}>{paragraph}</AppText>
           ))}

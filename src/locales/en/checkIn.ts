@@ -2,7 +2,7 @@ export const checkIn = {
   title: 'Check-in',
   relativeDate: '%{dayName}, %{date}',
   chooseDay: 'Choose a day',
-  lateNightQuestion: 'It is after midnight. Which day is this for?',
+  lateNightQuestion: 'Up late? Choose the day this is for.',
   scoreHint: 'Tap the line',
   anchors: {
     pain: { min: 'No pain', max: 'Worst pain' },
@@ -48,7 +48,7 @@ export const checkIn = {
   },
   draft: {
     kept: 'Kept as a draft. Finish it any time in Check-in.',
-    otherDay: 'Your check-in for %{date} has unsaved answers.',
+    otherDay: '%{date} has unsaved answers.',
     open: 'Finish %{date}',
     discard: 'Discard changes',
     discardTitle: 'Discard your changes?',

@@ -11,6 +11,7 @@ export const insights = {
   method: {
     title: 'How this is worked out',
     buttonLabel: 'How this is worked out: %{label}',
+    range: 'This uses all your check-ins from the last two years, whatever the chart is showing.',
     threshold:
       'The bars show your average severity, from 0 to 10. A difference is named only when each group has at least %{minGroupSize} days, the averages are at least 1 point apart, and the gap is well beyond your usual ups and downs.',
   },
@@ -43,7 +44,7 @@ export const insights = {
   tags: {
     label: 'Triggers on hard days',
     topic: 'which triggers come up on your hardest days',
-    heading: 'Most often noted on hard days',
+    heading: 'What you noted most often',
     noHighDays: 'No hard days recorded',
     noTags: 'No triggers noted on hard days',
     definition: 'A hard day has a severity of %{highTotal} or more.',

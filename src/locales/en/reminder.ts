@@ -1,7 +1,7 @@
 export const reminder = {
   label: 'Check-in reminder',
   toggle: 'Remind me daily',
-  toggleDetail: 'Skipped once you have checked in',
+  toggleDetail: 'Unless I’ve checked in',
   time: 'Reminder time',
   permission: {
     missing: {
