@@ -33,7 +33,7 @@ export function useTherapySettings(): TherapySettingsEditor {
     showSaveFailedToast();
   }
 
-  // useMutation would call the service only after the render that the tap causes.
+  // useMutation calls its function asynchronously, too late for the render that the tap causes.
   return {
     settings: stored ? { ...stored, ...unsavedEdit } : null,
     editSettings: (edit) => void device.settings.editSettings(edit).catch(handleSaveError),

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ProgramEditorProps } from './ProgramCard';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import type { NightWindow } from '../../domain/nightWindow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getText } from '../../locales';
@@ -11,17 +12,19 @@ import { TimeSheet } from '../ui/TimeSheet';
 
 export function NightWindowRow({ program, onEdit }: ProgramEditorProps): ReactElement {
   const { formatTimeHHmm } = useTimeFormat();
+  const isNarrowLayout = useIsNarrowLayout();
   const [editedField, setEditedField] = useState<keyof NightWindow | null>(null);
 
   function renderTimeButton(field: keyof NightWindow): ReactElement {
     const time = formatTimeHHmm(program[field]);
     const name = getText(`therapySettings.night.${field}`);
+    const fullLabel = getText('therapySettings.night.buttonLabel', { name, time });
     return (
       <Chip
         role="button"
         icon={field === 'nightStart' ? 'moon' : 'sun'}
-        label={time}
-        accessibilityLabel={getText('therapySettings.night.buttonLabel', { name, time })}
+        label={isNarrowLayout ? fullLabel : time}
+        accessibilityLabel={fullLabel}
         onPress={() => setEditedField(field)}
         className="grow"
       />
@@ -36,9 +39,11 @@ export function NightWindowRow({ program, onEdit }: ProgramEditorProps): ReactEl
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
       {renderTimeButton('nightStart')}
-      <AppText variant="secondary" color="textMuted">
-        {getText('therapySettings.night.to')}
-      </AppText>
+      {!isNarrowLayout && (
+        <AppText variant="secondary" color="textMuted">
+          {getText('therapySettings.night.to')}
+        </AppText>
+      )}
       {renderTimeButton('nightEnd')}
       {editedField && (
         <TimeSheet
