@@ -2,9 +2,13 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withUncappedLocationPermissions } from './plugins/withUncappedLocationPermissions';
 import { COLORS_BY_THEME } from './src/theme/tokens';
 
 const APPLICATION_ID = 'com.stillmere.companion';
+/** Two years of history can reach 5.8 MB, and older records are kept. */
+const ASYNC_STORAGE_SIZE_MB = 200;
 
 const UNUSED_ANDROID_PERMISSIONS = [
   // From Expo's project template and expo-file-system.
@@ -50,7 +54,6 @@ const config: ExpoConfig = {
         dark: { backgroundColor: COLORS_BY_THEME.dark.background },
       },
     ],
-    './plugins/withUncappedLocationPermissions.ts',
     [
       'react-native-ble-plx',
       {
@@ -69,8 +72,6 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    // Two years of history can reach 5.8 MB, and older records are kept.
-    ['./plugins/withAsyncStorageSize.ts', { sizeMb: 200 }],
     [
       'expo-build-properties',
       // Notifee ships its core library as a local Maven repository. The path is from android/app.
@@ -86,4 +87,6 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withAsyncStorageSize(withUncappedLocationPermissions(config), {
+  sizeMb: ASYNC_STORAGE_SIZE_MB,
+});

@@ -1,7 +1,7 @@
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 /** Raises the limit on AsyncStorage's Android database, which is 6 MB by default. */
-const withAsyncStorageSize: ConfigPlugin<{ sizeMb: number }> = (config, { sizeMb }) =>
+export const withAsyncStorageSize: ConfigPlugin<{ sizeMb: number }> = (config, { sizeMb }) =>
   withGradleProperties(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       modConfig.modResults,
@@ -10,5 +10,3 @@ const withAsyncStorageSize: ConfigPlugin<{ sizeMb: number }> = (config, { sizeMb
     );
     return modConfig;
   });
-
-export default withAsyncStorageSize;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/timeUnits';
 import { getNextOccurrence } from '../../src/domain/timeOfDay';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../src/domain/timeUnits';
 import { LocalValueRepository } from '../../src/repositories/LocalValueRepository';
 import { RecordRepository } from '../../src/repositories/RecordRepository';
 import { PHONE_KEY_PREFIX } from '../../src/repositories/storageKeys';

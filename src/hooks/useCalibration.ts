@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
+import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDeviceState } from './useDeviceState';
@@ -30,10 +31,17 @@ export function useCalibration(onSuccess: () => void): CalibrationControls {
   useLayoutEffect(() => calibration.clearResult(), [calibration]);
 
   useFocusEffect(
-    useCallback(
-      () => () => runInBackground(context, 'calibration.abort', abortOnBlur(calibration)),
-      [calibration, context],
-    ),
+    useCallback(() => {
+      const abortPulses = (): void =>
+        runInBackground(context, 'calibration.abort', abortOnBlur(calibration));
+      // Android's notification shade covers the app without moving it to the background.
+      const subscription =
+        Platform.OS === 'android' ? AppState.addEventListener('blur', abortPulses) : null;
+      return () => {
+        subscription?.remove();
+        abortPulses();
+      };
+    }, [calibration, context]),
   );
 
   async function saveThreshold(): Promise<void> {

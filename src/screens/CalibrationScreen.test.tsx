@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { FakePhone } from '../../test/fakes/FakePhone';
 import { installFakeTime } from '../../test/support/fakeTime';
@@ -149,6 +150,20 @@ describe('the first calibration', () => {
 
     expect(screen.getByText('Put your device on')).toBeOnTheScreen();
   });
+});
+
+test('on Android, opening the notification shade aborts the pulses', async () => {
+  phone = await renderPairedApp();
+  await openTab('Settings');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton(/Recalibrate/);
+  platform.restore();
+  await raisePulsesToLevel(6);
+  const listenersByEvent = new Map(jest.mocked(AppState.addEventListener).mock.calls);
+
+  await runAndFlush(() => listenersByEvent.get('blur')?.('active'));
+
+  expect(screen.getByText('Calibration was interrupted')).toBeOnTheScreen();
 });
 
 describe('a recalibration', () => {

@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { StopUnconfirmedNotice } from '../components/account/StopUnconfirmedNotice';
 import { AbortCard } from '../components/calibration/AbortCard';
 import { CalibrationBlockNotice } from '../components/calibration/CalibrationBlockNotice';
 import { CalibrationButtons } from '../components/calibration/CalibrationButtons';
 import { PlacementGuidance } from '../components/calibration/PlacementGuidance';
 import { PulseLevelCard } from '../components/calibration/PulseLevelCard';
-import { StopUnconfirmedNotice } from '../components/account/StopUnconfirmedNotice';
 import { Screen } from '../components/ui/Screen';
 import type { ScreenHeaderProps } from '../components/ui/ScreenHeader';
 import { showToast } from '../components/ui/toast';

@@ -1,10 +1,10 @@
+import { type DeviceLink, DeviceLinkError } from '../../src/ports/DeviceLink';
 import { DeviceSimulator } from '../fakes/DeviceSimulator';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeDeviceLink } from '../fakes/FakeDeviceLink';
 import { DEFAULT_UNIT } from '../fakes/simulatedUnit';
-import { createBleFixture } from '../support/bleLink';
+import { createBleFixture, IDLE_STATUS } from '../support/bleLink';
 import { installFakeTime, setTime } from '../support/fakeTime';
-import { type DeviceLink, DeviceLinkError } from '../../src/ports/DeviceLink';
 
 installFakeTime();
 
@@ -94,15 +94,7 @@ describe.each([
 
     test('a requested status is delivered before the outcome', async () => {
       expect(await link.requestStatus()).toEqual({ kind: 'confirmed' });
-      expect(onStatus).toHaveBeenLastCalledWith({
-        state: 'idle',
-        remainingSec: 0,
-        nextStartSec: null,
-        level: 0,
-        batteryPct: 80,
-        electrodeOk: true,
-        firmware: '2.4.1',
-      });
+      expect(onStatus).toHaveBeenLastCalledWith(IDLE_STATUS);
     });
 
     test('the status that a command causes is delivered before its outcome', async () => {

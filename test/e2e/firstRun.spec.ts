@@ -33,7 +33,7 @@ test('a new user pairs, calibrates and runs a session that survives a reload', a
 
   await app.pressButton('Start');
   await expect(page.getByRole('timer')).toContainText(/59:[0-5]\d/);
-  await app.pressButton('Increase Intensity');
+  await app.pressButton('Increase intensity');
   await app.expectText(/^\+1$/);
   await app.expectText(/^Level \d+$/);
 

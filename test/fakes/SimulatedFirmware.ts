@@ -23,7 +23,7 @@ export const MS_PER_BATTERY_PCT = (THERAPY_HOURS_PER_FULL_CHARGE * MS_PER_HOUR) 
 const SHUTDOWN_BATTERY_PCT = 5;
 const SLEEP_LOG_TIME = '07:00';
 
-export type LogEntry = { session: LoggedSession } | { sleepNight: LoggedSleepNight };
+type LogEntry = { session: LoggedSession } | { sleepNight: LoggedSleepNight };
 
 /** Plain JSON, so that it can be stored and restored. */
 export interface FirmwareState {

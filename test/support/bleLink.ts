@@ -5,6 +5,17 @@ import { FakeBleManager } from '../fakes/FakeBleManager';
 import { FakeClock } from '../fakes/FakeClock';
 import { DEFAULT_UNIT } from '../fakes/simulatedUnit';
 
+/** What a simulated unit in its factory state reports. */
+export const IDLE_STATUS = {
+  state: 'idle',
+  remainingSec: 0,
+  nextStartSec: null,
+  level: 0,
+  batteryPct: 80,
+  electrodeOk: true,
+  firmware: '2.4.1',
+};
+
 /** A `BleDeviceLink` over a fake manager with one simulated unit. */
 export function createBleFixture({
   mtu = 23,

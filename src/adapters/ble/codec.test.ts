@@ -1,16 +1,6 @@
-import { connectBleFixture } from '../../../test/support/bleLink';
+import { connectBleFixture, IDLE_STATUS } from '../../../test/support/bleLink';
 import { buildSleepNight, buildTherapySession } from '../../../test/support/builders';
 import { installFakeTime } from '../../../test/support/fakeTime';
-
-const IDLE_STATUS = {
-  state: 'idle',
-  remainingSec: 0,
-  nextStartSec: null,
-  level: 0,
-  batteryPct: 80,
-  electrodeOk: true,
-  firmware: '2.4.1',
-};
 
 const toFrame = (message: unknown) => `${JSON.stringify(message)}\n`;
 

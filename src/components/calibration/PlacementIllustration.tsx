@@ -14,10 +14,10 @@ export function PlacementIllustration(): ReactElement {
     <>
       <G transform="rotate(-8 160 80)">
         <Path d={LIMB_PATH} fill={colors.chartSelection} />
-        <Rect x={116} y={44} width={88} height={72} rx={18} fill={colors.onDark} />
+        <Rect x={108} y={47} width={104} height={66} rx={16} fill={colors.onDark} />
         <WearableShape x={160} y={80} />
         <Path
-          d="M100 68q-8 12 0 24M84 61q-13 19 0 38M220 68q8 12 0 24M236 61q13 19 0 38"
+          d="M94 68q-8 12 0 24M78 61q-13 19 0 38M226 68q8 12 0 24M242 61q13 19 0 38"
           fill="none"
           stroke={colors.headerEnd}
           strokeWidth={4}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
+import { AndroidPermissionNote } from './AndroidPermissionNote';
 import { IllustratedCard } from './IllustratedCard';
 import { NumberedStepsCard } from './NumberedStepsCard';
 import { PairingIllustration } from './PairingIllustration';
 import { getText } from '../../locales';
-import { Notice } from '../ui/Notice';
 
 /** Explains the system's permission prompt, and stays until the scan has found a unit. */
 export function PairingIntro({ isScanning }: { isScanning: boolean }): ReactElement {
@@ -19,9 +18,7 @@ export function PairingIntro({ isScanning }: { isScanning: boolean }): ReactElem
         label={getText('pairing.preparation.label')}
         steps={[getText('pairing.preparation.switchOn'), getText('pairing.preparation.holdClose')]}
       />
-      {Platform.OS === 'android' && !isScanning && (
-        <Notice tone="neutral" message={getText('pairing.preparation.locationNote')} />
-      )}
+      {!isScanning && <AndroidPermissionNote />}
     </>
   );
 }

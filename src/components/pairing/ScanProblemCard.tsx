@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AndroidPermissionNote } from './AndroidPermissionNote';
 import { ErrorCodeText } from './ErrorCodeText';
 import { getText } from '../../locales';
 import type { ScanProblem } from '../../stores/pairingStore';
@@ -29,6 +30,7 @@ export function ScanProblemCard({ problem, code }: ScanProblemCardProps): ReactE
       message={getText(`pairing.problems.${problem}.message`)}
     >
       <ErrorCodeText code={code} />
+      {problem === 'unauthorized' && <AndroidPermissionNote />}
     </MessageCard>
   );
 }

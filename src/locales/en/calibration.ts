@@ -11,9 +11,9 @@ export const calibration = {
     title: 'Put your device on',
     message: 'Gentle test pulses will rise slowly. You tap as soon as you first feel them.',
     stepsLabel: 'Get ready',
-    place: 'Put the electrode on clean, dry, unbroken skin, where your device’s instructions show.',
-    fasten: 'Fasten the device so that it is snug but not tight.',
-    sit: 'Sit comfortably and keep this screen open.',
+    place: 'Put the electrode on clean, unbroken skin, as instructed.',
+    fasten: 'Fasten the device snugly.',
+    sit: 'Keep this screen open.',
     safety: 'First read the safety instructions that came with your device.',
     recalibration:
       'Calibrating stops any running or scheduled session. A new level sets your intensity back to 0.',
@@ -21,7 +21,7 @@ export const calibration = {
   blocks: {
     notConnected: {
       title: 'Your device is not connected',
-      message: 'Switch it on and keep it close to your phone. It reconnects by itself.',
+      message: 'It reconnects by itself when it is on and close to your phone.',
     },
     deviceOff: { title: 'Your device is off', message: 'Switch it on with its own button.' },
     lowBattery: {
@@ -52,7 +52,7 @@ export const calibration = {
     },
     linkLost: {
       title: 'The connection was lost',
-      message: 'Keep your device close to your phone, and try again once it has reconnected.',
+      message: 'Try again when your device is connected.',
     },
     rejected: {
       title: 'Your device could not continue',

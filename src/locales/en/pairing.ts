@@ -8,19 +8,19 @@ export const pairing = {
   intro: {
     title: 'Let’s find your device',
     message:
-      'Stillmere reaches it over Bluetooth. When your phone asks for permission, choose Allow.',
+      'Stillmere uses Bluetooth to find and control it. When your phone asks for permission, choose Allow.',
   },
   preparation: {
     label: 'Get ready',
-    switchOn: 'Charge your device and switch it on.',
+    switchOn: 'Switch your device on.',
     holdClose: 'Hold it next to your phone.',
-    locationNote:
-      'Older Android phones ask for Location instead. They need it to find Bluetooth devices.',
   },
+  androidPermissionNote:
+    'Your phone calls this permission Nearby devices, or Location on Android 11 and older.',
   searching: { title: 'Looking for your device', message: 'Keep it switched on and close by.' },
   list: {
     label: 'Tap your device',
-    hint: 'Not sure which is yours? Hold it against your phone and choose the strongest signal.',
+    hint: 'Not sure which is yours? The closest device usually has the strongest signal.',
     unnamed: 'Unnamed device',
     connecting: 'Connecting…',
   },
@@ -35,7 +35,7 @@ export const pairing = {
     unauthorized: {
       title: 'Bluetooth is not allowed',
       message:
-        'Stillmere cannot find or control your device without it. In your phone’s settings, allow Bluetooth. On Android it is called Nearby devices, or Location on older phones.',
+        'Stillmere cannot find or control your device without it. Allow it in your phone’s settings, then come back here.',
     },
     off: {
       title: 'Bluetooth is off',
