@@ -5,7 +5,6 @@ import type { ValuesByDate } from '../domain/trendSeries';
 import type { DateRange } from '../schemas/primitives';
 import type { HistoryService } from '../services/history/HistoryService';
 
-/** The key holds no interval, so a change of interval reads nothing. */
 export function getDailyValuesQuery(
   history: HistoryService,
   metricId: MetricId,

@@ -1,13 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { getDailyValuesQuery } from './dailyValuesQuery';
+import { getMetricHistoryQuery, type MetricHistory } from './metricHistoryQuery';
 import { useToday } from './useClockValue';
 import { useUserServices } from '../contexts/ServicesContext';
-import { getHistoryRange } from '../domain/historyRange';
 import type { MetricId } from '../domain/metrics';
-import { buildMetricSeries, buildOverviewSeries, type MetricSeries } from '../domain/metricSeries';
-import type { TrendInterval, TrendPoint, ValuesByDate } from '../domain/trendSeries';
+import { buildMetricSeries, type MetricSeries } from '../domain/metricSeries';
+import type { TrendInterval, TrendPoint } from '../domain/trendSeries';
 import {
   changeInterval,
   getViewport,
@@ -18,12 +17,12 @@ import {
 } from '../domain/trendViewport';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 
-const NO_VALUES: ValuesByDate = new Map();
+const EMPTY_HISTORY: MetricHistory = { valuesByDate: new Map(), overviewPoints: [] };
 const INITIAL_POSITION: TrendPosition = { interval: 'day', centerDate: null, selectedDate: null };
 
 /** `series` consists of gaps until `query` has data. */
 export interface MetricTrend {
-  query: UseQueryResult<ValuesByDate>;
+  query: UseQueryResult<MetricHistory>;
   series: MetricSeries;
 }
 
@@ -52,25 +51,20 @@ export function useTrends(): Trends {
 
   const { history } = useUserServices();
   const { interval } = position;
-  const range = getHistoryRange(today);
-  const query = useQuery(getDailyValuesQuery(history, metricId, range));
-  const valuesByDate = query.data ?? NO_VALUES;
+  const query = useQuery(getMetricHistoryQuery(history, metricId, today));
+  const { valuesByDate, overviewPoints } = query.data ?? EMPTY_HISTORY;
   const series = useMemo(
     () => buildMetricSeries(metricId, { valuesByDate, interval, today }),
     [metricId, valuesByDate, interval, today],
   );
   // Without a comparison this shares `query`'s cache entry, and so reads nothing.
-  const comparisonQuery = useQuery(getDailyValuesQuery(history, comparisonId ?? metricId, range));
-  const comparisonValues = comparisonQuery.data ?? NO_VALUES;
+  const comparisonQuery = useQuery(getMetricHistoryQuery(history, comparisonId ?? metricId, today));
+  const comparisonValues = (comparisonQuery.data ?? EMPTY_HISTORY).valuesByDate;
   const comparisonSeries = useMemo(
     () =>
       comparisonId &&
       buildMetricSeries(comparisonId, { valuesByDate: comparisonValues, interval, today }),
     [comparisonId, comparisonValues, interval, today],
-  );
-  const overviewPoints = useMemo(
-    () => buildOverviewSeries(valuesByDate, today),
-    [valuesByDate, today],
   );
 
   const { points } = series;
@@ -96,10 +90,12 @@ export function useTrends(): Trends {
       if (nextId === comparisonId) setComparisonId(metricId);
     },
     selectComparison: setComparisonId,
-    selectInterval: (interval) => setPosition((current) => changeInterval(current, interval)),
+    selectInterval: (nextInterval) =>
+      setPosition((current) => changeInterval(current, nextInterval)),
     selectPoint: (index) =>
       setPosition((current) => ({ ...current, selectedDate: points[index]?.startDate ?? null })),
     scrollToPoint: (index) => setPosition((current) => scrollToIndex(points, current, index)),
-    zoomToPoint: (point, interval) => setPosition(zoomToRange(point, interval, valuesByDate)),
+    zoomToPoint: (point, finerInterval) =>
+      setPosition(zoomToRange(point, finerInterval, valuesByDate)),
   };
 }

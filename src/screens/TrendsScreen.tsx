@@ -66,7 +66,7 @@ export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>): ReactEle
         <>
           {isHistoryPending && <BackupNotices />}
           <TrendPickers trends={trends} />
-          {query.isError || query.data?.size === 0 ? (
+          {query.isError || query.data?.valuesByDate.size === 0 ? (
             fallback
           ) : (
             <TrendChartCard

@@ -1,5 +1,13 @@
 import { memo, type ReactElement, type ReactNode, useId } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  type CircleProps,
+  Defs,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import {
   buildAreaPath,
@@ -9,6 +17,7 @@ import {
   type PageLayout,
   PLOT_HEIGHT,
   PLOT_INSET,
+  type PlotPoint,
 } from './plotGeometry';
 import { useTheme } from '../../contexts/ThemeContext';
 import { METRICS } from '../../domain/metrics';
@@ -100,18 +109,12 @@ function LineMarks({ series, page, selectedIndex }: MarksProps): ReactNode {
         strokeWidth={LINE_WIDTH}
         strokeLinejoin="round"
       />
-      {points.map(
-        ({ index, x, y, hasValue }) =>
-          hasValue && (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={index === selectedIndex ? 7 : 3.5}
-              fill={index === selectedIndex ? colors.chartSelection : colors.onDark}
-            />
-          ),
-      )}
+      <Dots
+        points={points}
+        selectedIndex={selectedIndex}
+        dotProps={{ r: 3.5, fill: colors.onDark }}
+        selectedDotProps={{ r: 7, fill: colors.chartSelection }}
+      />
     </>
   );
 }
@@ -134,22 +137,40 @@ function ComparisonMarks({ series, page, selectedIndex }: MarksProps): ReactNode
         strokeWidth={LINE_WIDTH}
         strokeDasharray={COMPARISON_DASH}
       />
-      {points.map(
-        ({ index, x, y, hasValue }) =>
-          hasValue && (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={index === selectedIndex ? 5 : 3}
-              fill={colors.chartSurface}
-              stroke={colors.chartComparison}
-              strokeWidth={2}
-            />
-          ),
-      )}
+      <Dots
+        points={points}
+        selectedIndex={selectedIndex}
+        dotProps={{
+          r: 3,
+          fill: colors.chartSurface,
+          stroke: colors.chartComparison,
+          strokeWidth: 2,
+        }}
+        selectedDotProps={{ r: 5 }}
+      />
     </>
   );
+}
+
+interface DotsProps {
+  points: readonly PlotPoint[];
+  selectedIndex: number | null;
+  dotProps: CircleProps;
+  selectedDotProps: CircleProps;
+}
+
+function Dots({ points, selectedIndex, dotProps, selectedDotProps }: DotsProps): ReactNode {
+  return points
+    .filter(({ hasValue }) => hasValue)
+    .map(({ index, x, y }) => (
+      <Circle
+        key={index}
+        cx={x}
+        cy={y}
+        {...dotProps}
+        {...(index === selectedIndex && selectedDotProps)}
+      />
+    ));
 }
 
 function FillGradient(props: {
