@@ -16,6 +16,8 @@ module.exports = {
   content: { relative: true, files: ['./src/**/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // React Native's components need no reset.
+  corePlugins: { preflight: false },
   // AppText builds these class names from its `variant` and `weight` props.
   safelist: [
     ...Object.keys(TYPE_SCALE).map((variant) => `text-${variant}`),

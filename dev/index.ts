@@ -24,7 +24,7 @@ const firebase = createFirebaseModule(environment);
 const device = createDeviceModule(environment);
 const weather = createWeatherModule(environment);
 const reminder = createReminderModule(environment);
-const sharing = createSharingModule(environment);
+const sharing = createSharingModule();
 const modules = [firebase, phone, device, weather, reminder, sharing];
 
 async function restoreStateAndMount(): Promise<void> {

@@ -34,7 +34,7 @@ export class UserServices {
     this.device = new DeviceServices(context);
     this.sync = new SyncService(context);
     this.history = new HistoryService(context, this.device);
-    this.insights = new InsightService(context, this.history);
+    this.insights = new InsightService(this.history);
     this.checkIn = new CheckInService(context);
     this.reminder = new ReminderService(context, this.profile);
     this.weather = new WeatherService(context, this.profile);

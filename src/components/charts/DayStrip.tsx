@@ -10,7 +10,8 @@ import { AppText } from '../ui/AppText';
 const AXIS_MINUTES = [0, 360, 720, 1080];
 
 const SESSION_CLASSES = {
-  full: 'bottom-1 top-1 bg-primary',
+  /** The outline separates it from the night band. */
+  full: 'bottom-[3px] top-[3px] border border-surfaceInset bg-primary',
   /** Delivered at the low night level. */
   low: 'bottom-1 top-4 bg-chartLine',
   /** Not confirmed by the device. */

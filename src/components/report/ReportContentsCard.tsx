@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getText } from '../../locales';
 import { formatMetricValue } from '../../locales/formatMetric';
 import type { ReportSummary } from '../../services/report/ReportService';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
-import { IconCircle } from '../ui/IconCircle';
+import { InfoRow } from '../ui/ListRow';
 
 const SECTION_ICONS = { therapy: 'zap', severity: 'heart', sleep: 'moon' } as const;
 
@@ -15,11 +12,11 @@ export function ReportContentsCard({ summary }: { summary: ReportSummary }): Rea
   return (
     <Card label={getText('report.contents.label')}>
       {summary.sections.map(({ group, mainMetricId, value, dayCount }) => (
-        <ContentsRow
+        <InfoRow
           key={group}
           icon={SECTION_ICONS[group]}
           title={getText(`report.document.sections.${group}.title`)}
-          detail={
+          subtitle={
             value === null
               ? getText('report.document.labels.empty')
               : getText(`report.contents.${group}`, {
@@ -29,33 +26,11 @@ export function ReportContentsCard({ summary }: { summary: ReportSummary }): Rea
           }
         />
       ))}
-      <ContentsRow
+      <InfoRow
         icon="sliders"
         title={getText('report.contents.settingsTitle')}
-        detail={getText('report.contents.settings')}
+        subtitle={getText('report.contents.settings')}
       />
     </Card>
-  );
-}
-
-function ContentsRow({
-  icon,
-  title,
-  detail,
-}: {
-  icon: IconName;
-  title: string;
-  detail: string;
-}): ReactElement {
-  return (
-    <View accessible className="flex-row items-center gap-3">
-      <IconCircle icon={icon} size={40} />
-      <View className="flex-1">
-        <AppText weight="bold">{title}</AppText>
-        <AppText variant="secondary" color="textMuted">
-          {detail}
-        </AppText>
-      </View>
-    </View>
   );
 }

@@ -15,6 +15,15 @@ interface RowContentProps {
 
 const ROW_CLASSES = 'flex-row items-center gap-3';
 
+/** A row inside a `Card` that only informs. */
+export function InfoRow(content: RowContentProps): ReactElement {
+  return (
+    <View accessible className={ROW_CLASSES}>
+      <RowContent {...content} />
+    </View>
+  );
+}
+
 /** A row inside a `Card` that opens something. */
 export function ListRow({
   onPress,

@@ -37,9 +37,10 @@ export function TextField({
           aria-label={label}
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+          placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-2xl px-3.5 py-3 font-medium text-text placeholder:text-textMuted ${inputProps.multiline ? 'min-h-28' : 'min-h-touch'}`}
+          className={`min-w-0 flex-1 rounded-2xl px-3.5 py-3 font-medium text-text ${inputProps.multiline ? 'min-h-28' : 'min-h-touch'}`}
           // No line height: on iOS it shifts the text of a single-line input off centre.
           style={{ fontSize: TYPE_SCALE.body.size, outlineStyle: 'solid', outlineWidth: 0 }}
           onFocus={(event) => {

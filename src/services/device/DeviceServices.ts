@@ -101,6 +101,8 @@ export class DeviceServices {
     this.runTask('recordSession', this.recorder.handleStatus(snapshot));
     this.therapy.handleStatus(snapshot);
     this.runTask('checkLevel', this.intensity.checkReportedLevel());
+    // Timers stop in the background, so a status is also a chance to send a new UTC offset.
+    this.settings.requestWrite();
     const hasSessionEnded = previousEndsAt !== null && previousEndsAt !== snapshot.endsAt;
     if (hasSessionEnded) this.downloader.requestDownload();
   }

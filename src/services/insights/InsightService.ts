@@ -1,13 +1,9 @@
 import { computeInsights, type Insights } from '../../domain/insights';
 import type { DateRange } from '../../schemas/primitives';
 import type { HistoryService } from '../history/HistoryService';
-import type { UserContext } from '../userContext';
 
 export class InsightService {
-  constructor(
-    _context: UserContext,
-    private readonly history: HistoryService,
-  ) {}
+  constructor(private readonly history: HistoryService) {}
 
   async getInsights(range: DateRange): Promise<Insights> {
     const [entries, therapyMinutesByDate, snapshots] = await Promise.all([
