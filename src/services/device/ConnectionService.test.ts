@@ -74,6 +74,22 @@ test('a missed end-of-session notification is recovered by a status request', as
   expect(device.store.getState().status.state).toBe('idle');
 });
 
+test('a notification that was queued during a suspension does not move the deadline', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  await device.therapy.startTherapy();
+  const queuedStatus = simulator.getStatus();
+  const deadlines = new Set();
+  device.store.subscribe((state) => deadlines.add(state.status.endsAt));
+  phone.lifecycle.enterBackground();
+  jest.setSystemTime(Date.now() + 17 * 60_000);
+
+  simulator.statusListeners.emit(queuedStatus);
+  phone.lifecycle.enterForeground();
+  await flushTasks();
+
+  expect([...deadlines]).toEqual([Date.parse('2027-01-07T10:00:00-05:00')]);
+});
+
 describe('when the stored Bluetooth id belongs to another unit', () => {
   async function startBesideOtherUnit() {
     const phone = new FakePhone();

@@ -26,6 +26,9 @@ export class ConnectionService {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isSerialVerified = false;
   private isDisposed = false;
+  /** True from the background until the first status request in the foreground has ended. */
+  private isHoldingStatuses = false;
+  private heldStatus: DeviceStatus | null = null;
 
   constructor(private readonly context: DeviceContext) {}
 
@@ -43,7 +46,19 @@ export class ConnectionService {
   }
 
   handleStatus(status: DeviceStatus): void {
-    if (this.isSerialVerified) this.statusListeners.emit(status);
+    if (this.isHoldingStatuses && selectIsConnected(this.context.store.getState())) {
+      this.heldStatus = status;
+    } else if (this.isSerialVerified) {
+      this.statusListeners.emit(status);
+    }
+  }
+
+  /**
+   * The system queues notifications for a suspended app and delivers them late, when their
+   * countdowns are wrong. Only the answer to the next status request is known to be current.
+   */
+  handleBackground(): void {
+    this.isHoldingStatuses = true;
   }
 
   handleBluetoothState(bluetoothState: BluetoothState): void {
@@ -67,10 +82,15 @@ export class ConnectionService {
 
   /** A link that does not answer counts as lost, so that no stale status is shown as live. */
   async refreshStatus(): Promise<void> {
-    const { commandQueue, store } = this.context;
+    const { commandQueue, lifecycle, store } = this.context;
     const previousStatus = store.getState().status;
     const outcome = await commandQueue.runRequest((link) => link.requestStatus());
-    if (outcome?.kind === 'unconfirmed' && store.getState().status === previousStatus) {
+    const { heldStatus } = this;
+    this.heldStatus = null;
+    this.isHoldingStatuses = !lifecycle.isForeground();
+    if (outcome?.kind === 'confirmed') {
+      if (heldStatus) this.statusListeners.emit(heldStatus);
+    } else if (outcome && store.getState().status === previousStatus) {
       this.handleLinkLoss();
     }
   }

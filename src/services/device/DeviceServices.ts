@@ -70,6 +70,8 @@ export class DeviceServices {
     this.subscriptions = [
       () => clearInterval(maintenanceTimer),
       deviceLink.subscribeToStatus((status) => this.connection.handleStatus(status)),
+      // Timers stop in the background, so a status is also a chance to send a new UTC offset.
+      deviceLink.subscribeToStatus(() => this.settings.requestWrite()),
       deviceLink.subscribeToLinkLoss(() => this.connection.handleLinkLoss()),
       deviceLink.subscribeToBluetoothState((state) => this.connection.handleBluetoothState(state)),
       this.connection.statusListeners.subscribe((status) => this.handleStatus(status)),
@@ -77,9 +79,7 @@ export class DeviceServices {
       this.connection.linkLossListeners.subscribe(() => this.handleLinkLoss()),
       pairedDeviceTracker.unitChangeListeners.subscribe(() => this.handleUnitChange()),
       lifecycle.subscribeToForeground(() => this.handleForeground()),
-      lifecycle.subscribeToBackground(() =>
-        this.runTask('abortCalibration', this.calibration.abortCalibration('background')),
-      ),
+      lifecycle.subscribeToBackground(() => this.handleBackground()),
       records.subscribeToChanges((table) => {
         if (PAIRED_DEVICE_TABLES.includes(table)) this.runTask('reload', this.handleRecordChange());
       }),
@@ -101,8 +101,6 @@ export class DeviceServices {
     this.runTask('recordSession', this.recorder.handleStatus(snapshot));
     this.therapy.handleStatus(snapshot);
     this.runTask('checkLevel', this.intensity.checkReportedLevel());
-    // Timers stop in the background, so a status is also a chance to send a new UTC offset.
-    this.settings.requestWrite();
     const hasSessionEnded = previousEndsAt !== null && previousEndsAt !== snapshot.endsAt;
     if (hasSessionEnded) this.downloader.requestDownload();
   }
@@ -121,6 +119,11 @@ export class DeviceServices {
   private handleUnitChange(): void {
     this.intensity.clearUnconfirmedChanges();
     this.runTask('connect', this.connection.handleUnitChange());
+  }
+
+  private handleBackground(): void {
+    this.runTask('abortCalibration', this.calibration.abortCalibration('background'));
+    this.connection.handleBackground();
   }
 
   private handleForeground(): void {
