@@ -6,6 +6,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// Firebase leaves its 60-second timer running after a failed request.
+jest.useFakeTimers();
 const sendRequest = jest.fn();
 globalThis.fetch = sendRequest;
 const { authClient } = createFirebaseAdapters({

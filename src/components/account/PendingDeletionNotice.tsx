@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -7,15 +6,10 @@ import { getText } from '../../locales';
 import type { PendingDeletion } from '../../services/account/accountContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { showSaveFailedToast } from '../ui/toast';
 
 export function PendingDeletionNotice({ state }: { state: PendingDeletion }): ReactElement {
   const { deletion } = useAppServices().account;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const cancellation = useMutation({
-    mutationFn: () => deletion.cancelDeletion(),
-    onError: showSaveFailedToast,
-  });
 
   return (
     <>
@@ -37,7 +31,7 @@ export function PendingDeletionNotice({ state }: { state: PendingDeletion }): Re
           <Button
             label={getText('account.deletion.keep')}
             variant="surface"
-            onPress={cancellation.mutate}
+            onPress={() => deletion.dismissFailedDeletion()}
             className="grow"
           />
         )}

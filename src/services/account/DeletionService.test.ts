@@ -123,11 +123,10 @@ test('a dropped sign-in is no proof that a pending deletion succeeded', async ()
   expect(await readStoredRecords(phone, 'devices')).toHaveLength(1);
 });
 
-test('a cancelled deletion is not retried at the next start', async () => {
+test('a deletion that the server refused to start is not retried', async () => {
   const { phone, account } = await startWithFailedDeletion({
     deletionError: new AuthError('recentSignInRequired'),
   });
-  await account.deletion.cancelDeletion();
   await account.dispose();
 
   await startAccount(phone);

@@ -38,19 +38,17 @@ export class DeletionService {
 
   /** Repeats a request that did not succeed. Its failure appears as `pendingDeletion`. */
   async retryPendingDeletion(): Promise<void> {
-    const { userServices, pendingDeletion } = this.context.store.getState();
-    if (!userServices || pendingDeletion === 'notStarted') return;
+    const { userServices } = this.context.store.getState();
+    if (!userServices) return;
     if (!(await userServices.context.localValues.readValue(IS_DELETION_PENDING_VALUE))) return;
     await this.requestDeletion(userServices).catch((error: unknown) => {
       if (!(error instanceof AuthError)) throw error;
     });
   }
 
-  /** For `pendingDeletion` `notStarted`. */
-  async cancelDeletion(): Promise<void> {
-    const { userServices } = this.activeUser.requireActiveUser();
-    await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, false);
-    this.setPendingDeletion(userServices, null);
+  /** Clears `pendingDeletion` `notStarted`, which is never retried automatically. */
+  dismissFailedDeletion(): void {
+    this.context.store.setState({ pendingDeletion: null });
   }
 
   /** An account that was deleted from another phone has no password left to verify. */
@@ -93,6 +91,8 @@ export class DeletionService {
       userServices.sync.resume();
       const isNotStarted = toAuthError(error).reason === 'recentSignInRequired';
       this.setPendingDeletion(userServices, isNotStarted ? 'notStarted' : 'unconfirmed');
+      if (isNotStarted)
+        await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, false);
       throw error;
     }
   }
