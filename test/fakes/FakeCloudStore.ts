@@ -11,10 +11,13 @@ import type { RecordByTable, TableName } from '../../src/schemas/tables';
 
 /**
  * `stalled` never runs or answers a request. `lostAcknowledgement` runs it and never answers.
- * `delayed` never answers, and runs it at `deliverDelayedRequests`.
+ * `delayed` never answers, and runs it at `deliverDelayedRequests`. `slow` runs it and answers
+ * after `SLOW_RESPONSE_MS`.
  */
 export type CloudFault =
-  'unavailable' | 'signedOut' | 'stalled' | 'lostAcknowledgement' | 'delayed';
+  'unavailable' | 'signedOut' | 'stalled' | 'lostAcknowledgement' | 'delayed' | 'slow';
+
+const SLOW_RESPONSE_MS = 3000;
 
 /** One phone's connection to a `FakeCloudBackend`. Phones share data by sharing `backend`. */
 export class FakeCloudStore implements CloudStore {
@@ -61,6 +64,10 @@ export class FakeCloudStore implements CloudStore {
     }
     if (fault === 'signedOut') throw new CloudStoreError('permission-denied');
     if (fault === null) return run();
+    if (fault === 'slow') {
+      const result = run();
+      return new Promise((resolve) => setTimeout(() => resolve(result), SLOW_RESPONSE_MS));
+    }
     if (fault === 'lostAcknowledgement') run();
     if (fault === 'delayed') this.delayedOperations.push(run);
     return new Promise<never>(() => undefined);

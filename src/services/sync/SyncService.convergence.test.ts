@@ -39,6 +39,8 @@ const stepArbitrary = fc.record({
     null,
     'lostAcknowledgement',
     'delayed',
+    'slow',
+    'slow',
     'unavailable',
     'signedOut',
   ),

@@ -37,13 +37,6 @@ async function startWithFailedChange() {
   return client;
 }
 
-function delayAcknowledgements({ backend, phone }: SyncClient, delayMs: number) {
-  jest.spyOn(phone.cloudStore, 'writeRecord').mockImplementation((uid, table, record) => {
-    backend.writeRecord(uid, table, record);
-    return new Promise((resolve) => setTimeout(resolve, delayMs));
-  });
-}
-
 test('a save is backed up at once and leaves the queue', async () => {
   const { backend, phone, records, sync } = await startSync();
   await jest.advanceTimersByTimeAsync(5000);
@@ -71,12 +64,12 @@ test('a provisional session is not backed up', async () => {
 
 test('an edit made while the previous version is in flight is sent too', async () => {
   const client = await startSync();
-  delayAcknowledgements(client, 1000);
+  client.phone.cloudStore.fault = 'slow';
   await client.records.saveRecord('severityEntries', ENTRY);
   await flushSync();
 
   await client.records.saveRecord('severityEntries', { ...ENTRY, pain: 9 });
-  await jest.advanceTimersByTimeAsync(2000);
+  await jest.advanceTimersByTimeAsync(6000);
 
   expect(client.backend.listRecords(TEST_UID, 'severityEntries')).toMatchObject([{ pain: 9 }]);
 });
@@ -218,7 +211,7 @@ describe('backUpNow', () => {
 
   test('keeps waiting while a slow cloud responds', async () => {
     const client = await startOfflineWithBacklog(200);
-    delayAcknowledgements(client, 3000);
+    client.phone.cloudStore.fault = 'slow';
     await reconnectInOrder(client);
 
     const backup = client.sync.backUpNow();
