@@ -1,13 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { useTheme } from '../../contexts/ThemeContext';
 import type { CalibrationControls } from '../../hooks/useCalibration';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { getText } from '../../locales';
 import { Button } from '../ui/Button';
-
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS, StopButton } from '../ui/StopButton';
 
 /**
  * Stop shares the lowest position with "Begin calibration" and "Review the steps", so that the
@@ -41,7 +38,6 @@ export function CalibrationButtons({ controls }: { controls: CalibrationControls
 }
 
 function PulseButtons({ controls }: { controls: CalibrationControls }): ReactElement {
-  const { colors } = useTheme();
   const { state } = controls;
   // "I feel it" replaces "Try again", whose double tap would store the lowest level.
   const [isDoubleTapPossible, setIsDoubleTapPossible] = useState(true);
@@ -61,13 +57,7 @@ function PulseButtons({ controls }: { controls: CalibrationControls }): ReactEle
         isDisabled={isAwaitingDevice || isDoubleTapPossible}
         onPress={controls.confirmSensation}
       />
-      <Button
-        label={getText('calibration.stop')}
-        variant="strong"
-        icon={<MaterialCommunityIcons aria-hidden name="stop" size={24} color={colors.onStrong} />}
-        isBusy={state.phase === 'stopping'}
-        onPress={controls.stopPulses}
-      />
+      <StopButton isBusy={state.phase === 'stopping'} onPress={controls.stopPulses} />
     </>
   );
 }

@@ -26,7 +26,13 @@ export function HomeHero(): ReactElement {
       <Landscape name={name} />
       <View className="flex-row items-center gap-3 px-1">
         <View className="flex-1">
-          <AppText role="heading" variant="title" color={textColor}>
+          <AppText
+            role="heading"
+            variant="title"
+            color={textColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {getText(`home.greeting.${partOfDay}`)}
           </AppText>
           <View className="flex-row items-center gap-1.5">

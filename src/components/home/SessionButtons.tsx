@@ -10,8 +10,7 @@ import type { StartBlock } from '../../domain/startBlock';
 import { getText } from '../../locales';
 import { runInBackground } from '../../services/backgroundTask';
 import { Button } from '../ui/Button';
-
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS, StopButton } from '../ui/StopButton';
 
 export function SessionButtons({
   state,
@@ -51,12 +50,7 @@ export function SessionButtons({
         />
       )}
       {canStop && (
-        <Button
-          label={getText('home.stop')}
-          variant="strong"
-          icon={
-            <MaterialCommunityIcons aria-hidden name="stop" size={24} color={colors.onStrong} />
-          }
+        <StopButton
           onPress={() => runUnlessDoubleTap('therapy.stop', () => device.therapy.stopTherapy())}
           className="grow"
         />

@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADII } from '../../theme/tokens';
 import { BatteryChip } from './BatteryChip';
@@ -11,9 +11,13 @@ import { SessionRing } from './SessionRing';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHomeState } from '../../hooks/useHomeState';
 
+/** Below this window height the buttons precede the captions, to keep Stop in view at any text size. */
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function SessionCard(): ReactElement {
   const { themeName } = useTheme();
   const { state, canStop } = useHomeState();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View className="overflow-hidden rounded-card border border-border">
       {/* Android draws no blur here; surfaceFrosted alone gives the text its contrast. */}
@@ -30,8 +34,10 @@ export function SessionCard(): ReactElement {
         <View className="pointer-events-none items-center">
           <SessionRing state={state} />
         </View>
-        <SessionCaptions state={state} />
-        <SessionButtons state={state} canStop={canStop} />
+        <View className={`gap-2.5 ${isWindowShort ? 'flex-col-reverse' : ''}`}>
+          <SessionCaptions state={state} />
+          <SessionButtons state={state} canStop={canStop} />
+        </View>
       </View>
     </View>
   );

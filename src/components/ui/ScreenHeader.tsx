@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -8,6 +8,8 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { getText } from '../../locales';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -18,6 +20,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View
       className="z-10 overflow-hidden rounded-b-header bg-headerEnd"
@@ -35,7 +38,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
           />
         )}
         <View className="flex-1">
-          <AppText role="heading" variant="title" color="onDark">
+          <AppText role="heading" variant={isWindowNarrow ? 'figure' : 'title'} color="onDark">
             {title}
           </AppText>
           {subtitle !== undefined && (

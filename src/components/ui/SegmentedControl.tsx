@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="max-w-full grow p-1"
+            className={`max-w-full grow p-1 ${options.length === 2 ? 'basis-1/2' : ''}`}
           >
             <View
               className={`grow items-center justify-center rounded-[14px] px-1 py-1.5 ${isSelected ? 'bg-surfaceRaised' : 'bg-surfaceInset'}`}

@@ -4,7 +4,6 @@ export const calibration = {
   begin: 'Begin calibration',
   connecting: 'Connecting…',
   confirmSensation: 'I feel it',
-  stop: 'Stop',
   showGuidance: 'Review the steps',
   saved: 'Calibration saved. You are ready to start.',
   guidance: {

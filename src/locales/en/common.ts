@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   done: 'Done',
   undo: 'Undo',
+  stop: 'Stop',
   tryAgain: 'Try again',
   loading: 'Loading',
   today: 'Today',

@@ -16,7 +16,6 @@ export const home = {
   },
   start: 'Start',
   startNow: 'Start now',
-  stop: 'Stop',
   ring: {
     running: 'Therapy on',
     runningEstimate: 'Estimate',
