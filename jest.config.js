@@ -2,7 +2,7 @@ const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-
 
 /** Dependencies that ship only ES modules, or whose React Native build is one. */
 const ES_MODULE_PACKAGES =
-  'd3-|internmap|p-map|p-timeout|async-mutex|firebase|@firebase|@shopify/flash-list|nativewind|uuid|i18n-js|make-plural|react-error-boundary|@hookform';
+  'd3-|internmap|p-timeout|async-mutex|firebase|@firebase|@shopify/flash-list|nativewind|uuid|i18n-js|make-plural|react-error-boundary|@hookform';
 
 const transformIgnorePatterns = expoIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),

@@ -7,7 +7,7 @@ import type { EndReason, TherapySession } from '../schemas/therapySession';
 const OVERLAP_TOLERANCE_MS = 2 * MS_PER_MINUTE;
 const COMPLETION_TOLERANCE_MS = 5000;
 
-export function getPlannedEnd(session: TherapySession): number {
+function getPlannedEnd(session: TherapySession): number {
   return session.startedAt + session.plannedMinutes * MS_PER_MINUTE;
 }
 

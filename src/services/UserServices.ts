@@ -33,7 +33,7 @@ export class UserServices {
     this.profile = new ProfileService(context);
     this.device = new DeviceServices(context);
     this.sync = new SyncService(context);
-    this.history = new HistoryService(context, this.device);
+    this.history = new HistoryService(context, this.device, this.sync.store);
     this.insights = new InsightService(this.history);
     this.checkIn = new CheckInService(context);
     this.reminder = new ReminderService(context, this.profile);

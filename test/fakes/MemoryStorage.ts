@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/ports/KeyValueStorage';
 
-export interface StorageCounters {
+interface StorageCounters {
   readCount: number;
   readLength: number;
   writeCount: number;

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getText } from '../../locales';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { IconCircle } from '../ui/IconCircle';
+import { InfoRow } from '../ui/ListRow';
 
 const ROWS = [
   { name: 'device', icon: 'target' },
@@ -16,15 +14,12 @@ export function RestoreContentsCard(): ReactElement {
   return (
     <Card label={getText('backup.restore.contents.label')}>
       {ROWS.map(({ name, icon }) => (
-        <View key={name} accessible className="flex-row items-center gap-3">
-          <IconCircle icon={icon} size={40} />
-          <View className="flex-1">
-            <AppText weight="bold">{getText(`backup.restore.contents.${name}.title`)}</AppText>
-            <AppText variant="secondary" color="textMuted">
-              {getText(`backup.restore.contents.${name}.detail`)}
-            </AppText>
-          </View>
-        </View>
+        <InfoRow
+          key={name}
+          icon={icon}
+          title={getText(`backup.restore.contents.${name}.title`)}
+          subtitle={getText(`backup.restore.contents.${name}.detail`)}
+        />
       ))}
     </Card>
   );

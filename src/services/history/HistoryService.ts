@@ -26,7 +26,7 @@ export class HistoryService {
   constructor(
     private readonly context: UserContext,
     private readonly device: DeviceServices,
-    private readonly syncStore?: SyncStore,
+    private readonly syncStore: SyncStore,
   ) {
     // These events turn gaps into days of 0 minutes without writing a record. The stores have
     // the lifetime of this service, so the subscriptions need no disposal.
@@ -36,7 +36,7 @@ export class HistoryService {
       if (this.getLastDownloadDate(state) !== this.getLastDownloadDate(previousState))
         reportChange();
     });
-    syncStore?.subscribe((state, previousState) => {
+    syncStore.subscribe((state, previousState) => {
       if (state.isHistoryPending !== previousState.isHistoryPending) reportChange();
     });
   }
@@ -79,7 +79,7 @@ export class HistoryService {
   private async getDailyTherapyMinutes(range?: DateRange): Promise<ValuesByDate> {
     const minutesByDate = sumTherapyMinutesByDate(await this.device.sessions.listSessions(range));
     // During a restore, a day's sessions may not have arrived yet.
-    if (this.syncStore?.getState().isHistoryPending) return minutesByDate;
+    if (this.syncStore.getState().isHistoryPending) return minutesByDate;
     const recordedRange = getRecordedRange(
       await this.listBoundarySessions(),
       this.getLastDownloadDate(this.device.store.getState()),
