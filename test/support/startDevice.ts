@@ -18,8 +18,11 @@ export function flushTasks() {
   return advanceSeconds(0);
 }
 
-export async function startDeviceServices(phone: FakePhone) {
-  const device = new DeviceServices(createUserContext(phone, TEST_UID));
+export async function startDeviceServices(
+  phone: FakePhone,
+  context = createUserContext(phone, TEST_UID),
+) {
+  const device = new DeviceServices(context);
   await device.start();
   await flushTasks();
   return device;
@@ -29,8 +32,9 @@ export async function startDeviceServices(phone: FakePhone) {
 export async function startPairedDevice(options: SeedOptions = {}) {
   const phone = new FakePhone();
   await seedPairedUser(phone, options);
-  const device = await startDeviceServices(phone);
-  return { phone, device, simulator: phone.simulator };
+  const context = createUserContext(phone, TEST_UID);
+  const device = await startDeviceServices(phone, context);
+  return { phone, context, device, simulator: phone.simulator };
 }
 
 /** A 60-minute session has just started at level 52. */

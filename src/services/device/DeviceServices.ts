@@ -117,7 +117,7 @@ export class DeviceServices {
   }
 
   private handleUnitChange(): void {
-    this.intensity.clearUnconfirmedChanges();
+    this.intensity.handleUnitChange();
     this.runTask('connect', this.connection.handleUnitChange());
   }
 

@@ -1,3 +1,4 @@
+import { buildCalibration, buildTherapySettings } from '../../../test/support/builders';
 import { installFakeTime, setTime } from '../../../test/support/fakeTime';
 import {
   advanceMinutes,
@@ -101,6 +102,105 @@ test('minus after an increase that failed does not raise the level', async () =>
   await advanceSeconds(10);
 
   expect(simulator.getStatus().level).toBe(52);
+});
+
+test('minus after a decrease that is still unconfirmed does not raise the level', async () => {
+  const { device, simulator } = await startRunningDevice();
+  simulator.replyDelayMs = 2000;
+  simulator.injectFault('setOffset', 'dropReplyAndStatus');
+  void device.intensity.setOffset(-8);
+  await advanceSeconds(4);
+  // This write delays the status request that follows the timeout.
+  await device.settings.editSettings({ pattern: 'pulse' });
+  await advanceSeconds(1);
+
+  void device.intensity.setOffset(-1);
+  await advanceSeconds(10);
+
+  expect(simulator.getStatus().level).toBe(36);
+});
+
+test('minus while an unconfirmed decrease is being adopted does not raise the level', async () => {
+  const { device, phone, simulator } = await startRunningDevice();
+  const setItem = phone.storage.setItem.bind(phone.storage);
+  phone.storage.setItem = async (key, value) => {
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    return setItem(key, value);
+  };
+  simulator.injectFault('setOffset', 'dropReplyAndStatus');
+  void device.intensity.setOffset(-8);
+  await advanceSeconds(5);
+
+  void device.intensity.setOffset(-1);
+  await advanceSeconds(5);
+
+  expect(simulator.getStatus().level).toBe(36);
+});
+
+test('after an unconfirmed change in a gap, the next session runs at the offset that minus set', async () => {
+  const { device, simulator } = await startRunningDevice();
+  await advanceMinutes(70);
+  simulator.injectFault('setOffset', 'dropReply');
+  void device.intensity.setOffset(3);
+  await advanceSeconds(6);
+
+  await device.intensity.setOffset(-1);
+  await advanceMinutes(55);
+
+  expect(device.store.getState()).toMatchObject({
+    status: { level: 50 },
+    isLevelUnexpected: false,
+  });
+});
+
+describe('when storage is full', () => {
+  test('minus after an adopted decrease does not raise the level', async () => {
+    const { device, phone, simulator } = await startRunningDevice();
+    phone.storage.remainingWriteCount = 0;
+    simulator.injectFault('setOffset', 'dropReplyAndStatus');
+    void device.intensity.setOffset(-8);
+    await advanceSeconds(6);
+
+    await Promise.allSettled([device.intensity.setOffset(-1)]);
+
+    expect(simulator.getStatus().level).toBe(36);
+  });
+
+  test.each([
+    ['a session', 10],
+    ['a gap', 70],
+  ])('a confirmed change during %s locks intensity', async (_name, minuteCount) => {
+    const { device, phone } = await startRunningDevice();
+    await advanceMinutes(minuteCount);
+    phone.storage.remainingWriteCount = 0;
+
+    await Promise.allSettled([device.intensity.setOffset(3)]);
+    await flushTasks();
+
+    expect(device.store.getState().isLevelUnexpected).toBe(true);
+  });
+});
+
+describe.each([
+  ['a session', 10],
+  ['a gap', 70],
+])('during %s', (_name, minuteCount) => {
+  test.each([
+    ['an offset', 'therapySettings', () => buildTherapySettings({ intensityOffset: 8 })],
+    [
+      'a calibration',
+      'calibrations',
+      () => buildCalibration({ thresholdLevel: 60, createdAt: Date.now() }),
+    ],
+  ])('%s from another phone locks intensity', async (_recordName, table, buildRecord) => {
+    const { context, device } = await startRunningDevice();
+    await advanceMinutes(minuteCount);
+
+    await context.records.saveRecord(table, buildRecord());
+    await flushTasks();
+
+    expect(device.store.getState().isLevelUnexpected).toBe(true);
+  });
 });
 
 test('a decrease replaces an increase that is still waiting', async () => {

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { isLevelOfOffset, type LevelReport } from '../../domain/levelCheck';
 import { isTherapyStopped } from '../../domain/statusSnapshot';
+import { computeTherapyLevel } from '../../domain/therapyLevel';
 import { getMinuteOfDay } from '../../domain/timeOfDay';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { intensityOffsetSchema } from '../../schemas/therapySettings';
@@ -24,6 +25,8 @@ export class IntensityService {
   private unconfirmedChanges: OffsetChange[] = [];
   /** The latest status when a change last went unconfirmed. It may predate that change. */
   private statusAtTimeout: StatusSnapshot | null = null;
+  /** The level that the device is set to, if known. A status between sessions does not carry it. */
+  private deviceLevel: number | null = null;
 
   constructor(
     private readonly context: DeviceContext,
@@ -53,57 +56,96 @@ export class IntensityService {
     return this.mutex.runExclusive(() => this.saveChange({ offset: 0, cause: 'manual' }));
   }
 
-  waitForPendingChanges(): Promise<void> {
-    return this.mutex.waitForUnlock();
+  /** Writes the stored threshold and offset, in order with the changes before and after it. */
+  writeStoredLevel(sendCommand: CommandSender): Promise<QueuedOutcome> {
+    return this.mutex.runExclusive(async () => {
+      const { calibration, settings } =
+        await this.context.pairedDeviceTracker.requirePairedDevice();
+      if (!calibration) return { kind: 'discarded' };
+      return sendCommand({
+        name: 'writeSettings',
+        settings: {
+          thresholdLevel: calibration.thresholdLevel,
+          intensityOffset: settings.intensityOffset,
+        },
+      });
+    });
   }
 
   /** Runs after pending changes, because a new level is reported before its command's reply. */
   checkReportedLevel(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.adoptUnconfirmedChange();
-      const { store } = this.context;
-      const { status } = store.getState();
-      const report = this.getLevelReport();
-      if (report) {
-        if (status !== this.statusAtTimeout) this.clearUnconfirmedChanges();
-        store.setState({ isLevelUnexpected: !isLevelOfOffset(report, this.getStoredOffset()) });
-      } else if (status && isTherapyStopped(status)) {
-        // Only a Start can follow, and it writes the level first.
-        store.setState({ isLevelUnexpected: false });
+      if (await this.adoptUnconfirmedChange()) this.discardWaitingIncrease();
+      const { status } = this.context.store.getState();
+      if (status?.state === 'running' && status !== this.statusAtTimeout) {
+        this.unconfirmedChanges = [];
       }
+      this.updateLock();
     });
   }
 
-  clearUnconfirmedChanges(): void {
+  handleUnitChange(): void {
     this.unconfirmedChanges = [];
+    this.deviceLevel = null;
   }
 
   private async sendChange(
     change: OffsetChange,
     sendCommand: CommandSender,
   ): Promise<QueuedOutcome> {
-    const { store } = this.context;
-    const outcome = await sendCommand({ name: 'setOffset', offset: change.offset }, () => {
-      const { requestedOffset, isLevelUnexpected } = store.getState();
-      return requestedOffset === change.offset && !isLevelUnexpected;
-    });
+    const { offset } = change;
+    const outcome = await sendCommand({ name: 'setOffset', offset }, () =>
+      this.canSendOffset(offset),
+    );
     if (outcome.kind === 'discarded') return outcome;
     if (outcome.kind === 'confirmed') {
+      this.deviceLevel = this.computeLevel(offset);
       await this.saveChange(change);
       return outcome;
     }
     if (outcome.kind === 'unconfirmed') {
       this.unconfirmedChanges.unshift(change);
-      this.statusAtTimeout = store.getState().status;
+      this.statusAtTimeout = this.context.store.getState().status;
       if ((await this.adoptUnconfirmedChange()) === change) return { kind: 'confirmed' };
       runInBackground(this.context, 'device.refreshStatus', this.connection.refreshStatus());
     }
-    // A waiting change was chosen relative to the failed one, so it may only lower the level.
+    this.discardWaitingIncrease();
+    return outcome;
+  }
+
+  private canSendOffset(offset: number): boolean {
+    const { isLevelUnexpected, requestedOffset, status } = this.context.store.getState();
+    // The slider shows the stored offset, so minus would raise a level that an unconfirmed change lowered.
+    const mayRaiseLevel =
+      status?.state === 'running' &&
+      this.unconfirmedChanges.some((change) => change.offset < offset);
+    return requestedOffset === offset && !isLevelUnexpected && !mayRaiseLevel;
+  }
+
+  /** Call when a waiting change was chosen relative to an offset that the device may not have. */
+  private discardWaitingIncrease(): void {
+    const { store } = this.context;
     const { requestedOffset } = store.getState();
     if (requestedOffset !== null && requestedOffset > this.getStoredOffset()) {
       store.setState({ requestedOffset: null });
     }
-    return outcome;
+  }
+
+  private updateLock(): void {
+    const { store } = this.context;
+    const { status } = store.getState();
+    const storedOffset = this.getStoredOffset();
+    const storedLevel = this.computeLevel(storedOffset);
+    const report = this.getLevelReport();
+    if (report) {
+      this.deviceLevel = isLevelOfOffset(report, storedOffset) ? storedLevel : report.level;
+    } else if (status && isTherapyStopped(status)) {
+      // Only a Start can follow, and it writes the level first.
+      this.deviceLevel = null;
+    }
+    store.setState({
+      isLevelUnexpected: this.deviceLevel !== null && this.deviceLevel !== storedLevel,
+    });
   }
 
   private async adoptUnconfirmedChange(): Promise<OffsetChange | null> {
@@ -117,18 +159,28 @@ export class IntensityService {
 
   private async saveChange({ offset, cause }: OffsetChange): Promise<void> {
     const { clock, pairedDeviceTracker, records } = this.context;
-    this.clearUnconfirmedChanges();
-    const { device } = await pairedDeviceTracker.requirePairedDevice();
-    await records.updateRecord('therapySettings', device.id, (stored) =>
-      cause === 'weather'
-        ? {
-            intensityOffset: offset,
-            offsetBeforeWeather: stored.intensityOffset,
-            weatherAppliedAt: clock.getNowMs(),
-          }
-        : { intensityOffset: offset, offsetBeforeWeather: null },
-    );
-    await pairedDeviceTracker.reloadPairedDevice();
+    this.unconfirmedChanges = [];
+    try {
+      const { device } = await pairedDeviceTracker.requirePairedDevice();
+      await records.updateRecord('therapySettings', device.id, (stored) =>
+        cause === 'weather'
+          ? {
+              intensityOffset: offset,
+              offsetBeforeWeather: stored.intensityOffset,
+              weatherAppliedAt: clock.getNowMs(),
+            }
+          : { intensityOffset: offset, offsetBeforeWeather: null },
+      );
+      await pairedDeviceTracker.reloadPairedDevice();
+    } finally {
+      // After a failed write, the stored offset differs from the device's.
+      this.updateLock();
+    }
+  }
+
+  private computeLevel(offset: number): number | null {
+    const calibration = this.context.store.getState().paired?.calibration;
+    return calibration ? computeTherapyLevel(calibration.thresholdLevel, offset) : null;
   }
 
   private getStoredOffset(): number {

@@ -28,6 +28,53 @@ describe('Start', () => {
     expect(simulator.listRequests('start')).toEqual([]);
   });
 
+  test('is known to have failed if the level write is unconfirmed', async () => {
+    const { device, simulator } = await startPairedDevice();
+    simulator.isAnswering = false;
+
+    void device.therapy.startTherapy();
+    await advanceSeconds(5);
+
+    expect(device.store.getState().commandFailure).toMatchObject({ isUnconfirmed: false });
+  });
+
+  test('does not overwrite a decrease that is made while it reads the settings', async () => {
+    const { device, simulator } = await startPairedDevice();
+    simulator.replyDelayMs = 100;
+
+    void device.therapy.startTherapy();
+    void device.intensity.setOffset(-5);
+    await advanceSeconds(1);
+
+    expect(simulator.getStatus().level).toBe(42);
+  });
+
+  test('is not reported as failed if its session ended before the next status', async () => {
+    const { device, simulator } = await startPairedDevice();
+    simulator.injectFault('start', 'dropReplyAndStatus');
+    void device.therapy.startTherapy();
+    await flushTasks();
+    simulator.setInRange(false);
+    await advanceMinutes(70);
+
+    simulator.setInRange(true);
+    await advanceMinutes(1);
+
+    expect(device.store.getState().commandFailure).toBeNull();
+  });
+
+  test('is no longer reported as rejected when the app is opened an hour later', async () => {
+    const { device, phone, simulator } = await startPairedDevice();
+    simulator.injectFault('start', 'reject');
+    await device.therapy.startTherapy();
+    await advanceMinutes(60);
+
+    phone.lifecycle.enterForeground();
+    await flushTasks();
+
+    expect(device.store.getState().commandFailure).toBeNull();
+  });
+
   test('is sent once for two calls in a row', async () => {
     const { device, simulator } = await startPairedDevice();
 
@@ -120,6 +167,22 @@ describe('Stop', () => {
     await flushTasks();
 
     await expect(device.therapy.stopTherapy()).resolves.toBe(true);
+  });
+
+  test('is reported as failed if the idle status that followed it preceded a session', async () => {
+    const { device, simulator } = await startPairedDevice();
+    const idleStatus = simulator.getStatus();
+    simulator.injectFault('start', 'dropReplyAndStatus');
+    simulator.injectFault('stop', 'ignore');
+    void device.therapy.startTherapy();
+    await flushTasks();
+
+    void device.therapy.stopTherapy();
+    simulator.statusListeners.emit(idleStatus);
+    simulator.statusListeners.emit(simulator.getStatus());
+    await advanceSeconds(5);
+
+    expect(device.store.getState().commandFailure).toMatchObject({ commandName: 'stop' });
   });
 
   test('works when storage is full', async () => {

@@ -2,6 +2,7 @@ import type { SessionCommandName } from '../../domain/deviceState';
 import { findStartBlock, type StartBlock } from '../../domain/startBlock';
 import { isTherapyStopped } from '../../domain/statusSnapshot';
 import { toTimeHHmm } from '../../domain/timeOfDay';
+import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { selectLiveStatus } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
@@ -10,10 +11,15 @@ import type { QueuedOutcome } from './CommandQueue';
 import type { ConnectionService } from './ConnectionService';
 import type { DeviceContext } from './deviceContext';
 import type { IntensityService } from './IntensityService';
+import { clearStatus } from './statusRecording';
+
+/** A later idle status does not show that a Start failed, because its session may have ended. */
+const START_FAILURE_MAX_AGE_MS = 5 * MS_PER_MINUTE;
 
 /** Starts and stops therapy. Neither command is ever retried or saved for later. */
 export class TherapyService {
   private latestCommand: symbol | null = null;
+  private failedAt = 0;
 
   constructor(
     private readonly context: DeviceContext,
@@ -50,37 +56,45 @@ export class TherapyService {
     const { store } = this.context;
     const { commandFailure, pendingCommandName } = store.getState();
     if (pendingCommandName && hasTakenEffect(pendingCommandName, status)) {
-      this.latestCommand = null;
+      // Stop can still fail: an idle status may precede a Start that was in flight.
+      if (pendingCommandName === 'start') this.latestCommand = null;
       store.setState({ pendingCommandName: null });
     }
-    if (commandFailure && hasTakenEffect(commandFailure.commandName, status)) {
+    if (!commandFailure) return;
+
+    const { commandName, isUnconfirmed } = commandFailure;
+    const hasExpired =
+      commandName === 'start' && status.receivedAt - this.failedAt > START_FAILURE_MAX_AGE_MS;
+    if (hasExpired || hasTakenEffect(commandName, status)) {
       store.setState({ commandFailure: null });
-    } else if (commandFailure?.isUnconfirmed) {
+    } else if (isUnconfirmed) {
       store.setState({ commandFailure: { ...commandFailure, isUnconfirmed: false } });
     }
   }
 
   /** The level goes first, so that a reset unit or another phone cannot change its meaning. */
   private async sendLevelAndStart(): Promise<QueuedOutcome> {
-    const sendCommand = this.context.commandQueue.createSender();
-    await this.intensity.waitForPendingChanges();
-    const { calibration, settings } = await this.context.pairedDeviceTracker.requirePairedDevice();
-    if (!calibration) return { kind: 'discarded' };
-    const outcome = await sendCommand({
-      name: 'writeSettings',
-      settings: {
-        thresholdLevel: calibration.thresholdLevel,
-        intensityOffset: settings.intensityOffset,
-      },
-    });
-    return outcome.kind === 'confirmed' ? sendCommand({ name: 'start' }) : outcome;
+    const { commandQueue, store } = this.context;
+    const sendCommand = commandQueue.createSender();
+    const levelOutcome = await this.intensity.writeStoredLevel(sendCommand);
+    // `start` is not sent, so its failure is certain even if the write is unconfirmed.
+    if ('code' in levelOutcome) return { kind: 'rejected', code: levelOutcome.code };
+    if (levelOutcome.kind === 'discarded') return levelOutcome;
+
+    const statusBefore = store.getState().status;
+    const outcome = await sendCommand({ name: 'start' });
+    const mayHaveStarted = outcome.kind === 'confirmed' || outcome.kind === 'unconfirmed';
+    if (mayHaveStarted && store.getState().status === statusBefore) {
+      runInBackground(this.context, 'device.clearStatus', clearStatus(this.context));
+    }
+    return outcome;
   }
 
   private async runCommand(
     commandName: SessionCommandName,
     send: () => Promise<QueuedOutcome>,
   ): Promise<boolean> {
-    const { store } = this.context;
+    const { clock, store } = this.context;
     const command = Symbol(commandName);
     const statusBefore = store.getState().status;
     this.latestCommand = command;
@@ -95,6 +109,7 @@ export class TherapyService {
       runInBackground(this.context, 'device.refreshStatus', this.connection.refreshStatus());
       if (outcome.kind === 'confirmed') return true;
       if (this.latestCommand === command) {
+        this.failedAt = clock.getNowMs();
         const isUnconfirmed = outcome.kind === 'unconfirmed';
         store.setState({ commandFailure: { commandName, code: outcome.code, isUnconfirmed } });
       }

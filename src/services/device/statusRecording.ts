@@ -17,20 +17,22 @@ export function recordStatus(context: DeviceContext, status: DeviceStatus): Stat
   return snapshot;
 }
 
-/** Stores the latest status as valid until now. */
-export async function saveStatus({
-  clock,
-  localValues,
-  records,
-  store,
-}: DeviceContext): Promise<void> {
+/** Stores the latest status and its battery reading. */
+export async function saveStatus({ localValues, records, store }: DeviceContext): Promise<void> {
   const { paired, status } = store.getState();
   if (!paired || !status) return;
   const readings = {
     batteryPct: status.batteryPct,
-    batteryUpdatedAt: clock.getNowMs(),
+    batteryUpdatedAt: status.receivedAt,
     firmware: status.firmware,
   };
   await localValues.writeValue(getStatusValue(paired.device.id), status);
   await records.updateReadings('devices', paired.device.id, () => readings);
+}
+
+/** Marks the device's state as unknown, so that Stop is offered, also after a restart. */
+export async function clearStatus({ localValues, store }: DeviceContext): Promise<void> {
+  const { paired } = store.getState();
+  store.setState({ status: null });
+  if (paired) await localValues.writeValue(getStatusValue(paired.device.id), null);
 }
