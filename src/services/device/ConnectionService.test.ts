@@ -1,7 +1,7 @@
 import { DeviceSimulator } from '../../../test/fakes/DeviceSimulator';
 import { FakePhone } from '../../../test/fakes/FakePhone';
 import { DEFAULT_UNIT } from '../../../test/fakes/simulatedUnit';
-import { installFakeTime } from '../../../test/support/fakeTime';
+import { installFakeTime, setTime } from '../../../test/support/fakeTime';
 import { seedPairedUser } from '../../../test/support/seedPhone';
 import {
   advanceMinutes,
@@ -63,6 +63,29 @@ test('a link that does not answer a status request counts as lost', async () => 
   expect(device.store.getState().connection).toBe('outOfRange');
 });
 
+test('a link that counts as lost is closed', async () => {
+  const { phone, simulator } = await startPairedDevice();
+  simulator.injectFault('getStatus', 'ignore');
+
+  phone.lifecycle.enterForeground();
+  await advanceSeconds(5);
+
+  expect(await phone.deviceLink.requestStatus()).toMatchObject({ code: 'NOT_CONNECTED' });
+});
+
+test('a link loss after a suspension does not make the battery reading recent', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  phone.lifecycle.enterBackground();
+  setTime('2027-01-07T17:00:00-05:00');
+
+  simulator.setInRange(false);
+  await flushTasks();
+
+  expect(device.store.getState().paired.device.batteryUpdatedAt).toBe(
+    Date.parse('2027-01-07T09:00:00-05:00'),
+  );
+});
+
 test('a missed end-of-session notification is recovered by a status request', async () => {
   const { device, simulator } = await startPairedDevice();
   await device.therapy.startTherapy();
@@ -122,4 +145,16 @@ test('disposing leaves no timer', async () => {
   await device.dispose();
 
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('unpairing ends the scan of a connection attempt', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  simulator.setInRange(false);
+  await advanceSeconds(8);
+  expect(phone.deviceLink.activeScanCount).toBe(1);
+
+  await device.pairing.unpairDevice({ isStopRequired: false });
+  await flushTasks();
+
+  expect(phone.deviceLink.activeScanCount).toBe(0);
 });

@@ -21,7 +21,7 @@ export class ConnectionService {
   /** Statuses of the paired unit only. */
   readonly statusListeners = new ListenerSet<DeviceStatus>();
 
-  private currentAttempt: symbol | null = null;
+  private currentAttempt: AbortController | null = null;
   private failedAttemptCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private isSerialVerified = false;
@@ -110,20 +110,19 @@ export class ConnectionService {
   }
 
   private async runAttempt(device: Device): Promise<void> {
-    const attempt = Symbol('connection attempt');
-    this.currentAttempt = attempt;
-    const isCancelled = (): boolean => this.currentAttempt !== attempt;
+    this.currentAttempt = new AbortController();
+    const { signal } = this.currentAttempt;
     let connection: ConnectionState = 'outOfRange';
     try {
       const bluetoothState = await this.context.deviceLink.getBluetoothState();
       if (bluetoothState !== 'ready') connection = bluetoothState;
-      else if (await this.connectToUnit(device, isCancelled)) connection = 'connected';
+      else if (await this.connectToUnit(device, signal)) connection = 'connected';
     } finally {
-      if (!isCancelled()) this.finishAttempt(connection);
+      if (!signal.aborted) this.finishAttempt(connection);
     }
   }
 
-  private async connectToUnit(device: Device, isCancelled: () => boolean): Promise<boolean> {
+  private async connectToUnit(device: Device, signal: AbortSignal): Promise<boolean> {
     const { deviceLink, localValues } = this.context;
     const bluetoothIdValue = getBluetoothIdValue(device.id);
     const knownBluetoothId = await localValues.readValue(bluetoothIdValue);
@@ -132,9 +131,9 @@ export class ConnectionService {
       knownBluetoothId,
       isScanAllowed:
         knownBluetoothId === null || (this.failedAttemptCount + 1) % ATTEMPTS_PER_SCAN === 0,
-      isCancelled,
+      signal,
     });
-    if (bluetoothId === null || isCancelled()) return false;
+    if (bluetoothId === null || signal.aborted) return false;
     if (bluetoothId !== knownBluetoothId) {
       runInBackground(
         this.context,
@@ -162,7 +161,11 @@ export class ConnectionService {
     const wasLinked = this.isSerialVerified;
     this.cancelConnection();
     this.context.store.setState({ connection });
-    if (wasLinked) this.linkLossListeners.emit();
+    if (wasLinked) {
+      // A link that stopped answering is still open, and a unit accepts one phone at a time.
+      void this.context.deviceLink.disconnect();
+      this.linkLossListeners.emit();
+    }
     if (connection === 'outOfRange') {
       const delayMs = Math.min(
         FIRST_RETRY_DELAY_MS * 2 ** this.failedAttemptCount,
@@ -174,6 +177,7 @@ export class ConnectionService {
 
   private cancelConnection(): void {
     clearTimeout(this.retryTimer);
+    this.currentAttempt?.abort();
     this.currentAttempt = null;
     this.isSerialVerified = false;
     this.context.commandQueue.discardQueuedCommands();

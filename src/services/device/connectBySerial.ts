@@ -9,7 +9,7 @@ interface UnitSearch {
   serial: string;
   knownBluetoothId: string | null;
   isScanAllowed: boolean;
-  isCancelled: () => boolean;
+  signal: AbortSignal;
 }
 
 /** Resolves to the Bluetooth id of the connected unit, or null if it was not found. */
@@ -18,12 +18,12 @@ export async function connectBySerial(
   search: UnitSearch,
 ): Promise<string | null> {
   const triedIds = new Set<string>();
-  let bluetoothId = search.knownBluetoothId ?? (await scanForUnit(link, triedIds));
-  while (bluetoothId !== null && !search.isCancelled()) {
+  let bluetoothId = search.knownBluetoothId ?? (await scanForUnit(link, triedIds, search.signal));
+  while (bluetoothId !== null && !search.signal.aborted) {
     if (await connectIfSerialMatches(link, bluetoothId, search.serial)) return bluetoothId;
-    if (!search.isScanAllowed || search.isCancelled()) return null;
+    if (!search.isScanAllowed || search.signal.aborted) return null;
     triedIds.add(bluetoothId);
-    bluetoothId = await scanForUnit(link, triedIds);
+    bluetoothId = await scanForUnit(link, triedIds, search.signal);
   }
   return null;
 }
@@ -45,9 +45,12 @@ async function connectIfSerialMatches(
 async function scanForUnit(
   link: DeviceLink,
   excludedIds: ReadonlySet<string>,
+  signal: AbortSignal,
 ): Promise<string | null> {
+  if (signal.aborted) return null;
   let stopScan: (() => void) | undefined;
   const discovery = new Promise<string | null>((resolve) => {
+    signal.addEventListener('abort', () => resolve(null));
     stopScan = link.startScan(
       ({ bluetoothId }) => {
         if (!excludedIds.has(bluetoothId)) resolve(bluetoothId);
