@@ -9,9 +9,9 @@ import {
 
 installFakeTime();
 
-/** Pulses have reached level 10. The earlier threshold is 40, with offset +3. */
-async function startPulses() {
-  const setup = await startPairedDevice({ settings: { intensityOffset: 3 } });
+/** Pulses have reached level 10. The earlier threshold is 40. */
+async function startPulses(intensityOffset = 3) {
+  const setup = await startPairedDevice({ settings: { intensityOffset } });
   await setup.device.calibration.startCalibration();
   await advanceSeconds(8);
   return setup;
@@ -87,6 +87,37 @@ test('a threshold that the device rejects does not count', async () => {
 
   expect(device.store.getState().paired.calibration.thresholdLevel).toBe(40);
 });
+
+test('after an unconfirmed threshold, Start restores the earlier level', async () => {
+  const { device, simulator } = await startPulses();
+  simulator.injectFault('writeSettings', 'dropReply');
+  void device.calibration.confirmSensation();
+  await advanceSeconds(5);
+
+  await device.therapy.startTherapy();
+
+  expect(simulator.getStatus().level).toBe(58);
+});
+
+test.each([
+  { intensityOffset: 3, table: 'therapySettings', expectedLevel: 58 },
+  { intensityOffset: -3, table: 'calibrations', expectedLevel: 46 },
+])(
+  'a failed write to $table keeps the earlier level at offset $intensityOffset',
+  async ({ intensityOffset, table, expectedLevel }) => {
+    const { device, phone, simulator } = await startPulses(intensityOffset);
+    const setItem = phone.storage.setItem.bind(phone.storage);
+    phone.storage.setItem = (key, value) =>
+      key.includes(table)
+        ? Promise.reject(new Error(`Write to key ${key} failed`))
+        : setItem(key, value);
+    await device.calibration.confirmSensation();
+
+    await device.therapy.startTherapy();
+
+    expect(simulator.getStatus().level).toBe(expectedLevel);
+  },
+);
 
 describe.each([
   ['userStop', ({ device }) => device.calibration.abortCalibration('userStop')],

@@ -112,15 +112,18 @@ export class CalibrationService {
     }, STEP_INTERVAL_MS);
   }
 
-  /** The offset is reset first, so that a new threshold is never stored with an old offset. */
+  /** The two records are written in the order that keeps the lower offset if only one is stored. */
   private async saveSuccess(thresholdLevel: number): Promise<boolean> {
+    const { crashReporter, pairedDeviceTracker } = this.context;
     try {
-      await this.intensity.resetStoredOffset();
+      const { intensityOffset } = (await pairedDeviceTracker.requirePairedDevice()).settings;
+      if (intensityOffset >= 0) await this.intensity.resetStoredOffset();
       await this.saveCalibration(thresholdLevel, 'success');
-      await this.context.pairedDeviceTracker.reloadPairedDevice();
+      if (intensityOffset < 0) await this.intensity.resetStoredOffset();
+      await pairedDeviceTracker.reloadPairedDevice();
       return true;
     } catch (error) {
-      this.context.crashReporter.reportError(error, 'calibration.save');
+      crashReporter.reportError(error, 'calibration.save');
       return false;
     }
   }
