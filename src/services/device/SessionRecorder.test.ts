@@ -133,6 +133,18 @@ test('unpairing out of range queues the provisional record for backup', async ()
   expect(isSessionQueued(phone)).toBe(true);
 });
 
+test('a session is listed once after a sign-out that is cancelled out of range', async () => {
+  const { device, simulator } = await startRunningDevice();
+  await advanceMinutes(10);
+  simulator.setInRange(false);
+  await device.recorder.settleAllSessions();
+
+  simulator.setInRange(true);
+  await advanceMinutes(1);
+
+  expect(await device.sessions.listSessions()).toMatchObject([{ actualMinutes: 11 }]);
+});
+
 test.each([
   ['electrode_off', (simulator) => simulator.updateState({ electrodeOk: false })],
   ['low_battery', (simulator) => simulator.setBatteryPct(4)],

@@ -92,11 +92,13 @@ export class SessionRecorder {
     });
   }
 
-  /** For unpairing and sign-out, after which no download can replace the provisional records. */
+  /**
+   * For unpairing and sign-out, after which no download can replace the provisional records.
+   * `activeSession` stays, so that a status after a cancelled sign-out reopens the same record.
+   */
   async settleAllSessions(): Promise<void> {
     await this.handleLinkLoss();
-    this.context.store.setState({ activeSession: null });
-    await this.settleSessions(await this.listEndedSessions());
+    await this.settleSessions(await this.listProvisionalSessions());
   }
 
   private setActiveSession(
