@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { StartBlockSheet } from './StartBlockSheet';
@@ -12,6 +12,8 @@ import { runInBackground } from '../../services/backgroundTask';
 import { Button } from '../ui/Button';
 import { DOUBLE_TAP_MS, StopButton } from '../ui/StopButton';
 
+type SessionPress = 'startAlone' | 'startBesideStop' | 'stop';
+
 export function SessionButtons({
   state,
   canStop,
@@ -22,39 +24,42 @@ export function SessionButtons({
   const { context, device } = useUserServices();
   const { colors } = useTheme();
   const [startBlock, setStartBlock] = useState<StartBlock | null>(null);
-  const lastPressAt = useRef(0);
-
   // Start and Stop replace each other, so the second tap of a double tap would undo the first.
-  function runUnlessDoubleTap(operation: string, run: () => Promise<unknown>): void {
-    const nowMs = context.clock.getNowMs();
-    if (Math.abs(nowMs - lastPressAt.current) < DOUBLE_TAP_MS) return;
-    lastPressAt.current = nowMs;
-    runInBackground(context, operation, run());
+  const [recentPress, setRecentPress] = useState<SessionPress | null>(null);
+  useEffect(() => {
+    if (!recentPress) return;
+    const timer = setTimeout(() => setRecentPress(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [recentPress]);
+
+  function handleStart(): void {
+    if (recentPress) return;
+    setRecentPress(canStop ? 'startBesideStop' : 'startAlone');
+    runInBackground(context, 'therapy.start', device.therapy.startTherapy().then(setStartBlock));
   }
 
+  function handleStop(): void {
+    if (recentPress === 'startAlone') return;
+    setRecentPress('stop');
+    runInBackground(context, 'therapy.stop', device.therapy.stopTherapy());
+  }
+
+  // A Stop that was already on screen is never ignored, so Start stays to receive the second tap.
+  const isStarting = state.kind === 'starting' || recentPress === 'startBesideStop';
   return (
     <View className="flex-row flex-wrap-reverse gap-2.5">
-      {isStartOffered(state) && (
+      {(isStartOffered(state) || isStarting) && (
         <Button
           label={getText(state.kind === 'waiting' ? 'home.startNow' : 'home.start')}
           icon={
             <MaterialCommunityIcons aria-hidden name="play" size={24} color={colors.onPrimary} />
           }
-          isBusy={state.kind === 'starting'}
-          onPress={() =>
-            runUnlessDoubleTap('therapy.start', () =>
-              device.therapy.startTherapy().then(setStartBlock),
-            )
-          }
+          isBusy={isStarting}
+          onPress={handleStart}
           className="grow"
         />
       )}
-      {canStop && (
-        <StopButton
-          onPress={() => runUnlessDoubleTap('therapy.stop', () => device.therapy.stopTherapy())}
-          className="grow"
-        />
-      )}
+      {canStop && <StopButton onPress={handleStop} className="grow" />}
       {startBlock && <StartBlockSheet block={startBlock} onClose={() => setStartBlock(null)} />}
     </View>
   );

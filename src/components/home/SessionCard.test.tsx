@@ -125,6 +125,64 @@ test('the second tap of a double tap on Stop does not start therapy', async () =
   expect(phone.simulator.getStatus().state).toBe('idle');
 });
 
+test('the second tap of a double tap on Start does not stop therapy', async () => {
+  const phone = await renderPairedApp();
+
+  await pressButton('Start');
+  await advanceTime(200);
+  await pressButton('Stop');
+
+  expect(phone.simulator.getStatus().state).toBe('running');
+});
+
+describe('200 ms after Start now, beside Stop', () => {
+  async function startDuringGap() {
+    const phone = await renderRunningApp();
+    setTime('2027-01-07T10:10:00-05:00');
+    await runAndFlush(() => phone.lifecycle.enterForeground());
+    await pressButton('Start now');
+    await advanceTime(200);
+    return phone;
+  }
+
+  test('Stop stops therapy', async () => {
+    const phone = await startDuringGap();
+
+    await pressButton('Stop');
+
+    expect(phone.simulator.getStatus().state).toBe('idle');
+  });
+
+  test('Start is still there to receive the second tap of a double tap', async () => {
+    await startDuringGap();
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeBusy();
+  });
+});
+
+test('Stop can be repeated at once after a rejection', async () => {
+  const phone = await renderRunningApp();
+  phone.simulator.injectFault('stop', 'reject');
+
+  await pressButton('Stop');
+  await advanceTime(200);
+  await pressButton('Stop');
+
+  expect(phone.simulator.getStatus().state).toBe('idle');
+});
+
+test('Stop is offered after a restart that follows an unconfirmed Start', async () => {
+  const phone = await renderPairedApp();
+  phone.simulator.injectFault('start', 'dropReplyAndStatus');
+  await pressButton('Start');
+  await runAndFlush(() => phone.simulator.setInRange(false));
+
+  await closeApp();
+  await renderApp(phone);
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+});
+
 test('a rejected Start shows its code', async () => {
   const phone = await renderPairedApp();
   phone.simulator.injectFault('start', 'reject');
