@@ -3,7 +3,12 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { installFakeTime } from '../../../test/support/fakeTime';
-import { flushUpdates, pressButton, runAndFlush } from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  runAndFlush,
+} from '../../../test/support/renderApp';
 import { renderRunningApp } from '../../../test/support/renderRunningApp';
 
 installFakeTime();
@@ -93,6 +98,37 @@ test('a rejected change shows its code', async () => {
   await pressButton('Increase intensity');
 
   expect(screen.getByText('Code DEVICE_BUSY')).toBeOnTheScreen();
+});
+
+test('a timeout is shown although a second tap was waiting behind it', async () => {
+  const phone = await renderRunningApp();
+  phone.simulator.injectFault('setOffset', 'ignore');
+
+  await pressButton('Increase intensity');
+  await pressButton('Increase intensity');
+  await advanceTime(5000);
+
+  expect(screen.getByText('Code TIMEOUT')).toBeOnTheScreen();
+});
+
+test('a timeout is not shown once a status confirms the change', async () => {
+  const phone = await renderRunningApp();
+  phone.simulator.injectFault('setOffset', 'dropReplyAndStatus');
+
+  await pressButton('Increase intensity');
+  await advanceTime(5000);
+
+  expect(screen.queryByText('Code TIMEOUT')).not.toBeOnTheScreen();
+});
+
+test('a failure is no longer shown after its session', async () => {
+  const phone = await renderRunningApp();
+  phone.simulator.injectFault('setOffset', 'reject');
+  await pressButton('Increase intensity');
+
+  await pressButton('Stop');
+
+  expect(screen.queryByText('Code DEVICE_BUSY')).not.toBeOnTheScreen();
 });
 
 test('an unexpected level disables the buttons and says how to continue', async () => {

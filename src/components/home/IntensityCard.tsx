@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useUserServices } from '../../contexts/ServicesContext';
 import { isLargeIncrease } from '../../domain/levelCheck';
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useOffsetChange } from '../../hooks/useOffsetChange';
 import { getText } from '../../locales';
 import { formatSignedNumber } from '../../locales/format';
 import { MAX_INTENSITY_OFFSET, MIN_INTENSITY_OFFSET } from '../../schemas/therapySettings';
@@ -15,10 +14,8 @@ import { CardFigure } from '../ui/CardFigure';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { Slider } from '../ui/Slider';
-import { showSaveFailedToast } from '../ui/toast';
 
 export function IntensityCard(): ReactElement {
-  const { intensity } = useUserServices().device;
   const storedOffset = useDeviceState(({ paired }) => paired?.settings.intensityOffset ?? 0);
   const requestedOffset = useDeviceState((state) => state.requestedOffset);
   const level = useDeviceState((state) => selectLiveStatus(state)?.level ?? 0);
@@ -26,20 +23,14 @@ export function IntensityCard(): ReactElement {
   const isLocked = useDeviceState((state) => state.isLevelUnexpected);
   const [previewOffset, setPreviewOffset] = useState<number | null>(null);
   const [offsetToConfirm, setOffsetToConfirm] = useState<number | null>(null);
-  const change = useMutation({
-    mutationFn: (nextOffset: number) => intensity.setOffset(nextOffset),
-    onError: showSaveFailedToast,
-  });
+  const { failure, setOffset } = useOffsetChange();
 
   const offset = requestedOffset ?? storedOffset;
   const label = getText('home.intensity.label');
-  // An unconfirmed change that a later status confirmed is no longer a failure.
-  const failure =
-    change.data && 'code' in change.data && change.variables !== storedOffset ? change.data : null;
 
   function handleChange(nextOffset: number): void {
     if (isLargeIncrease(offset, nextOffset)) setOffsetToConfirm(nextOffset);
-    else change.mutate(nextOffset);
+    else setOffset(nextOffset);
   }
 
   function getDetailText(): string {
@@ -93,7 +84,7 @@ export function IntensityCard(): ReactElement {
           })}
           confirmLabel={getText('home.intensity.confirm')}
           onConfirm={() => {
-            change.mutate(offsetToConfirm);
+            setOffset(offsetToConfirm);
             setOffsetToConfirm(null);
           }}
           onCancel={() => setOffsetToConfirm(null)}
