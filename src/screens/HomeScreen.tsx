@@ -21,7 +21,7 @@ export function HomeScreen(): ReactElement {
   const landscape = useLandscape();
   return (
     <View className="flex-1 bg-background">
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
         <HomeHero />
         <View className="gap-3 p-4 pt-3.5">
           <CommandFailureNotice />
