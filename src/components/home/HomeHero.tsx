@@ -35,7 +35,7 @@ export function HomeHero(): ReactElement {
           >
             {getText(`home.greeting.${partOfDay}`)}
           </AppText>
-          <View className="flex-row items-center gap-1.5">
+          <View accessible aria-live="polite" className="flex-row items-center gap-1.5">
             <Icon
               name={
                 connection === 'connected' || connection === 'connecting'
@@ -45,13 +45,7 @@ export function HomeHero(): ReactElement {
               size={15}
               color={textColor}
             />
-            <AppText
-              variant="subtitle"
-              weight="semibold"
-              color={textColor}
-              aria-live="polite"
-              className="shrink"
-            >
+            <AppText variant="subtitle" weight="semibold" color={textColor} className="shrink">
               {getText(`home.connection.${connection}`)}
             </AppText>
           </View>
