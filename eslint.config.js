@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/!(fakes)/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/!(fakes)/**', 'bench/taps/**'];
 
 /** From the lowest layer to the highest. A directory may not import from a later group. */
 const LAYERS = [
