@@ -30,7 +30,7 @@ export function PointReadout({ trends, point, onOpen }: PointReadoutProps): Reac
       : formatMetricParts(metricId, point.value);
 
   return (
-    <View aria-live="polite" className="-mt-3">
+    <View aria-live="polite" collapsable={false} className="-mt-3">
       <AppText variant="label" color="chartLabel">
         {[formatPointDates(point, trends.today), mean?.dayCount].filter(Boolean).join(' · ')}
       </AppText>
