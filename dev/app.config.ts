@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: appConfig.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro' },
-  extra: { emulators: { ...suite, host: process.env.EMULATOR_HOST ?? suite.host } },
+  extra: { emulators: suite },
 };
 
 export default config;
