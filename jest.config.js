@@ -37,6 +37,7 @@ module.exports = {
     },
     createNativeProject('ios', ['<rootDir>/**/*.test.tsx']),
     createNativeProject('android', [
+      '<rootDir>/index.test.tsx',
       '<rootDir>/test/acceptance/*.test.tsx',
       '<rootDir>/src/adapters/**/*.test.tsx',
     ]),
