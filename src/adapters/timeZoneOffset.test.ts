@@ -9,3 +9,15 @@ test.each([
 ])('%s at %s is %d minutes from UTC', (timeZone, isoTime, expected) => {
   expect(computeUtcOffsetMinutes(timeZone, Date.parse(isoTime))).toBe(expected);
 });
+
+test('a zone alias works where it is valid only after the default zone was read, as on iOS', () => {
+  const { DateTimeFormat } = Intl;
+  let isDefaultZoneRead = false;
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    isDefaultZoneRead ||= options?.timeZone === undefined;
+    if (!isDefaultZoneRead) throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
+
+  expect(computeUtcOffsetMinutes('US/Pacific', Date.parse('2027-01-07T12:00:00Z'))).toBe(-480);
+});

@@ -17,6 +17,8 @@ export function computeUtcOffsetMinutes(timeZone: string, instantMs: number): nu
 }
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  // Hermes on iOS can reject an alias such as US/Pacific until it has read it as the default zone.
+  new Intl.DateTimeFormat('en-US');
   return new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour12: false,
