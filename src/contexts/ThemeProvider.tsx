@@ -1,4 +1,5 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme } from 'nativewind';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,6 +15,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const preference = useStore(services.preferences.store, (state) => state.theme);
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themeName = preference === 'system' ? systemThemeName : preference;
+
+  useEffect(() => {
+    // The share sheet, text menus and scroll indicators follow the native color scheme.
+    colorScheme.set(preference);
+  }, [preference]);
 
   useEffect(() => {
     // The native root view shows during screen transitions and behind the keyboard.
