@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { SignedInNavigator } from './SignedInNavigator';
-import { Stack } from './Stack';
+import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 import { useAppServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { UserProvider } from '../contexts/UserProvider';
@@ -29,7 +29,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           <SignedInNavigator />
         </UserProvider>
       ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
         </Stack.Navigator>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Stack } from './Stack';
+import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { useSetupStep } from './useSetupStep';
 import { AcceptDisclaimerScreen } from '../screens/AcceptDisclaimerScreen';
@@ -20,7 +20,7 @@ export function SignedInNavigator(): ReactElement | null {
   if (step === 'loading') return null;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       {step === 'restore' && <Stack.Screen name="Restore" component={RestoreScreen} />}
       {step === 'disclaimer' && (
         <Stack.Screen name="AcceptDisclaimer" component={AcceptDisclaimerScreen} />

@@ -31,6 +31,8 @@ interface ButtonProps {
   /** Shows progress and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** False keeps a press when a parent asks to take over the touch. Not for use in a scroll view. */
+  isCancelable?: boolean;
   accessibilityLabel?: string;
   className?: string;
 }
@@ -44,6 +46,7 @@ export function Button({
   trailingIcon,
   isBusy = false,
   isDisabled = false,
+  isCancelable = true,
   accessibilityLabel = label,
   className = '',
 }: ButtonProps): ReactElement {
@@ -56,6 +59,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
+      cancelable={isCancelable}
       onPress={() => {
         if (!isBusy) onPress();
       }}

@@ -52,6 +52,8 @@ function renderToast({
           label={action.label}
           variant="onDark"
           size="small"
+          // The toast's swipe handler captures any touch that moves more than 2 points.
+          isCancelable={false}
           onPress={() => {
             Toast.hide();
             action.onPress();

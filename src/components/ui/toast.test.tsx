@@ -1,0 +1,16 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { showToast, ToastHost } from './toast';
+import { installFakeTime } from '../../../test/support/fakeTime';
+import { runAndFlush } from '../../../test/support/renderApp';
+
+installFakeTime();
+
+test('the action of a toast keeps a touch that the swipe handler requests', async () => {
+  render(<ToastHost />);
+  await runAndFlush(() => showToast('Deleted', { action: { label: 'Undo', onPress: jest.fn() } }));
+
+  const { onResponderTerminationRequest } = screen.getByRole('button', { name: 'Undo' }).props;
+
+  expect(onResponderTerminationRequest()).toBe(false);
+});
