@@ -28,7 +28,12 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={TYPE_SCALE[variant].maxScale}
       className={`text-${variant} font-${weight} ${variant === 'label' ? 'uppercase' : ''} ${className}`}
-      style={[{ color: colors[color] }, style]}
+      style={[
+        { color: colors[color] },
+        // iOS scales the font but not the line height, so a rounding error shrinks it to 4 points.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
+        style,
+      ]}
       {...textProps}
     />
   );
