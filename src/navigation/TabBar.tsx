@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
@@ -23,7 +23,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      // VoiceOver ignores the tablist and tab roles, and Android throws on tabbar.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       className="flex-row border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}

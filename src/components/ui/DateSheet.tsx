@@ -36,6 +36,7 @@ export function DateSheet({
   onClose,
 }: DateSheetProps): ReactElement {
   const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+  const monthText = formatDate(monthStart, 'monthYear');
   const nextMonthStart = getMonthStart(monthStart, 1);
   const dates = range(toDayNumber(monthStart), toDayNumber(nextMonthStart)).map(fromDayNumber);
 
@@ -51,15 +52,17 @@ export function DateSheet({
         <IconButton
           icon="chevron-left"
           label={getText('common.datePicker.previousMonth')}
+          valueText={monthText}
           isDisabled={monthStart <= selectableRange.startDate}
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
-        <AppText variant="heading" aria-live="polite" className="flex-1 text-center">
-          {formatDate(monthStart, 'monthYear')}
+        <AppText variant="heading" className="flex-1 text-center">
+          {monthText}
         </AppText>
         <IconButton
           icon="chevron-right"
           label={getText('common.datePicker.nextMonth')}
+          valueText={monthText}
           isDisabled={nextMonthStart > selectableRange.endDate}
           onPress={() => setMonthStart(nextMonthStart)}
         />

@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 interface IconButtonProps {
   icon: IconName;
   label: string;
+  /** The value that the button changes, spoken after each press. iOS has no live regions. */
+  valueText?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   isDisabled?: boolean;
@@ -15,6 +17,7 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
+  valueText,
   onPress,
   variant = 'tonal',
   isDisabled = false,
@@ -23,6 +26,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
       onPress={onPress}
       className={`h-touch w-touch items-center justify-center rounded-full ${backgroundClass}`}

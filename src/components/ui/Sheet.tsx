@@ -21,6 +21,9 @@ interface SheetProps {
 /**
  * A bottom sheet that is open while it is mounted. iOS presents one modal at a time, so change a
  * sheet's content instead of replacing it with another sheet. Toasts appear behind it.
+ *
+ * Touches follow the React tree: a scroll view around a sheet that has a text field needs
+ * `keyboardShouldPersistTaps`, or it captures the first tap to close the keyboard.
  */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -48,7 +51,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             pointerEvents="box-none"
             style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + SCREEN_MARGIN }}
           >
-            <View onAccessibilityEscape={onClose} className="shrink rounded-t-header bg-surface">
+            <View
+              // The VoiceOver escape gesture does not reach a flattened view.
+              collapsable={false}
+              onAccessibilityEscape={onClose}
+              className="shrink rounded-t-header bg-surface"
+            >
               <View className="flex-row items-center gap-3 px-5 pb-3 pt-5">
                 <AppText role="heading" variant="figure" className="flex-1">
                   {title}

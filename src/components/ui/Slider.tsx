@@ -57,6 +57,7 @@ export function Slider({
       <IconButton
         icon="minus"
         label={getText('common.decrease', { name })}
+        valueText={valueText}
         isDisabled={isDisabled || value === min}
         onPress={() => stepValue(-1)}
       />
@@ -88,6 +89,7 @@ export function Slider({
       <IconButton
         icon="plus"
         label={getText('common.increase', { name })}
+        valueText={valueText}
         isDisabled={isDisabled || value === max}
         onPress={() => stepValue(1)}
       />

@@ -26,6 +26,7 @@ export function Stepper({
       <IconButton
         icon="minus"
         label={getText('common.decrease', { name })}
+        valueText={valueText}
         isDisabled={!canDecrease}
         onPress={() => onStep(-1)}
       />
@@ -38,6 +39,7 @@ export function Stepper({
       <IconButton
         icon="plus"
         label={getText('common.increase', { name })}
+        valueText={valueText}
         isDisabled={!canIncrease}
         onPress={() => onStep(1)}
       />
