@@ -1,9 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useClockValue } from './useClockValue';
 import { useUserServices } from '../contexts/ServicesContext';
+import { isYesterdayOffered } from '../domain/checkIn';
+import { addDays } from '../domain/localDate';
 import type { LocalDate } from '../schemas/primitives';
 import type { SeverityEntry } from '../schemas/severityEntry';
+import { getCurrentMinuteOfDay, getToday } from '../services/currentTime';
 
 /** Once this has data, the stored drafts have been restored too. */
 export function useCheckInEntry(date: LocalDate): UseQueryResult<SeverityEntry | null> {
@@ -30,4 +34,11 @@ export function useTagLabels(): UseQueryResult<string[]> {
 export function useHasDraft(date: LocalDate): boolean {
   const { store } = useUserServices().checkIn.drafts;
   return useStore(store, ({ draftsByDate }) => date in draftsByDate);
+}
+
+/** Yesterday before 04:00, otherwise today. */
+export function useFirstOfferedDate(): LocalDate {
+  return useClockValue((clock) =>
+    addDays(getToday(clock), isYesterdayOffered(getCurrentMinuteOfDay(clock)) ? -1 : 0),
+  );
 }

@@ -80,6 +80,34 @@ test('a form with unsaved input keeps its day at midnight', async () => {
   expect(getNoteField()).toHaveDisplayValue('Stiff');
 });
 
+test('the tab opens on today the morning after a draft, and links to that draft', async () => {
+  const phone = await renderCheckIn({ note: 'Stiff' });
+  await typeText('Note', 'Stiff neck');
+  await openTab('Home');
+
+  setTime('2027-01-08T09:00:00-05:00');
+  await runAndFlush(() => phone.lifecycle.enterForeground());
+  await openTab('Check-in');
+
+  expect(screen.getByText('Today, Friday, January 8')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Finish Jan 7' })).toBeOnTheScreen();
+});
+
+test('a draft begun on the tab does not return after it is saved from Home', async () => {
+  await renderCheckIn({ note: '' });
+  await typeText('Note', 'Stiff');
+  await openTab('Home');
+  await pressButton(/Finish today’s check-in/);
+  await typeText('Note', 'Stiff neck');
+  await pressButton('Save check-in');
+  await pressButton('Done');
+
+  await openTab('Check-in');
+
+  expect(getNoteField()).toHaveDisplayValue('Stiff neck');
+  expect(screen.getByText('This check-in is saved')).toBeOnTheScreen();
+});
+
 test('an untouched form moves to the new day at midnight', async () => {
   setTime('2027-01-07T23:59:30-05:00');
   await renderCheckIn({ note: 'Stiff' });

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { FakePhone } from '../../test/fakes/FakePhone';
+import { buildSeverityEntry, TEST_UID } from '../../test/support/builders';
 import { getScoreText, SCORE_LABELS, setAllScores, setScore } from '../../test/support/checkInForm';
 import { installFakeTime, setTime } from '../../test/support/fakeTime';
 import {
@@ -16,6 +18,8 @@ import {
 } from '../../test/support/renderApp';
 import { chooseDay, renderCheckIn } from '../../test/support/renderCheckIn';
 import { readStoredRecords } from '../../test/support/seedPhone';
+import { IS_HISTORY_PENDING_VALUE } from '../services/sync/syncValues';
+import { createUserContext } from '../services/userContext';
 
 installFakeTime();
 
@@ -74,6 +78,22 @@ test('a note written in the morning is still there after an edit that evening', 
   expect(await readStoredRecords(phone, 'severityEntries')).toMatchObject([
     { pain: 3, note: 'Stiff on waking' },
   ]);
+});
+
+test('on a new phone, the form warns of replacing an entry until that is restored', async () => {
+  const phone = new FakePhone();
+  const entry = buildSeverityEntry({ note: 'Stiff on waking' });
+  await phone.cloudStore.writeRecord(TEST_UID, 'severityEntries', entry);
+  await createUserContext(phone, TEST_UID).localValues.writeValue(IS_HISTORY_PENDING_VALUE, true);
+  phone.network.setOnline(false);
+  await renderPairedApp({}, phone);
+  await openTab('Check-in');
+  expect(screen.getByText(/Saving now would replace it/)).toBeOnTheScreen();
+
+  await runAndFlush(() => phone.network.setOnline(true));
+
+  expect(screen.queryByText(/Saving now would replace it/)).toBeNull();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Stiff on waking');
 });
 
 describe('other days', () => {

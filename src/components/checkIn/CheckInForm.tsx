@@ -6,6 +6,7 @@ import { Keyboard, type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DeleteEntryButton, DiscardDraftButton } from './EntryActions';
+import { EntryStatusNotice } from './EntryStatusNotice';
 import { getErrorText } from './getErrorText';
 import { NoteCard } from './NoteCard';
 import { SaveBar } from './SaveBar';
@@ -15,7 +16,6 @@ import { useUserServices } from '../../contexts/ServicesContext';
 import { buildFormValues } from '../../domain/checkIn';
 import { useHasDraft, useTagLabels } from '../../hooks/useCheckIn';
 import { useCheckInForm } from '../../hooks/useCheckInForm';
-import { getText } from '../../locales';
 import type { CheckInFormValues, ValidCheckIn } from '../../schemas/checkInForm';
 import type { LocalDate } from '../../schemas/primitives';
 import { SCORE_NAMES, type SeverityEntry } from '../../schemas/severityEntry';
@@ -85,13 +85,7 @@ export function CheckInForm({
     >
       {dateError && <Notice tone="danger" message={getErrorText(dateError)} />}
       {children}
-      {entry && (
-        <Notice
-          tone={hasDraft ? 'warning' : 'success'}
-          icon={hasDraft ? 'edit-3' : 'check'}
-          message={getText(hasDraft ? 'checkIn.status.changed' : 'checkIn.status.saved')}
-        />
-      )}
+      <EntryStatusNotice hasEntry={entry !== null} hasDraft={hasDraft} />
       {SCORE_NAMES.map((name) => (
         <View key={name} onLayout={(event) => recordOffset(event, name)}>
           <ScoreCard control={form.control} name={name} />

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useUserServices } from '../../contexts/ServicesContext';
-import { isYesterdayOffered } from '../../domain/checkIn';
-import { addDays } from '../../domain/localDate';
-import { useClockValue, useToday } from '../../hooks/useClockValue';
+import { useFirstOfferedDate } from '../../hooks/useCheckIn';
+import { useToday } from '../../hooks/useClockValue';
 import { getText } from '../../locales';
 import { formatDate } from '../../locales/format';
 import type { LocalDate } from '../../schemas/primitives';
-import { getCurrentMinuteOfDay } from '../../services/currentTime';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -22,9 +20,8 @@ export interface DaySelection {
 
 export function LateNightDayChoice({ date, onSelectDate }: DaySelection): ReactElement | null {
   const today = useToday();
-  const isOffered = useClockValue((clock) => isYesterdayOffered(getCurrentMinuteOfDay(clock)));
-  const yesterday = addDays(today, -1);
-  if (!isOffered || date < yesterday) return null;
+  const firstOfferedDate = useFirstOfferedDate();
+  if (firstOfferedDate === today || date < firstOfferedDate) return null;
 
   const question = getText('checkIn.lateNightQuestion');
   return (
@@ -33,7 +30,7 @@ export function LateNightDayChoice({ date, onSelectDate }: DaySelection): ReactE
       <SegmentedControl
         label={question}
         options={[
-          { value: yesterday, label: getText('common.yesterday') },
+          { value: firstOfferedDate, label: getText('common.yesterday') },
           { value: today, label: getText('common.today') },
         ]}
         value={date}

@@ -40,7 +40,12 @@ export const checkIn = {
   answered: 'Answered',
   severityValue: 'Severity %{total} of 10',
   save: 'Save check-in',
-  status: { saved: 'This check-in is saved', changed: 'Changes not saved yet' },
+  status: {
+    saved: 'This check-in is saved',
+    changed: 'Changes not saved yet',
+    restoring:
+      'Your history is still being restored. If you already checked in for this day, wait for that check-in to appear. Saving now would replace it.',
+  },
   saved: {
     title: 'Check-in saved',
     message: 'Thank you. Each one makes your trends a little clearer.',
