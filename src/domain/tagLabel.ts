@@ -1,9 +1,12 @@
-/** The label as it is stored and shown: Unicode-normalized, trimmed, with single spaces. */
-export function normalizeTagLabel(text: string): string {
-  return text.normalize('NFKC').trim().replace(/\s+/g, ' ');
-}
+import { normalizeTagLabel } from '../schemas/triggerTag';
 
-/** Two labels with the same key are the same tag. */
+/**
+ * Two labels with the same key are the same tag. Keyboards differ in their apostrophe and in
+ * whether they append the emoji presentation selector.
+ */
 export function getTagKey(label: string): string {
-  return normalizeTagLabel(label).toLowerCase();
+  return normalizeTagLabel(label)
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\ufe0f/g, '');
 }

@@ -33,6 +33,7 @@ test.each([
   ['a score of 0 or 10', { pain: 0, mood: 10 }],
   ['a 500-character note', { note: 'a'.repeat(500) }],
   ['a 30-character tag between spaces', { newTag: ` ${'a'.repeat(30)} ` }],
+  ['a 30-character tag with a doubled space', { newTag: `a  ${'a'.repeat(28)}` }],
 ])('%s is accepted', (_, changes) => {
   expect(listErrors(changes)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type LocalDate, localDateSchema } from './primitives';
 import { MAX_NOTE_LENGTH, MAX_TAGS_PER_ENTRY, scoreSchema } from './severityEntry';
-import { MAX_TAG_LENGTH } from './triggerTag';
+import { MAX_TAG_LENGTH, normalizeTagLabel } from './triggerTag';
 
 /** The message of each issue is one of these codes, which the locale catalogue words. */
 export type CheckInErrorCode =
@@ -41,7 +41,7 @@ const checkInFormSchema = z.object({
   activity: scoreFieldSchema,
   mood: scoreFieldSchema,
   triggerTags: z.array(z.string()).max(MAX_TAGS_PER_ENTRY, toErrorParams('tooManyTags')),
-  newTag: z.string().normalize('NFKC').trim().max(MAX_TAG_LENGTH, toErrorParams('tagTooLong')),
+  newTag: z.string().overwrite(normalizeTagLabel).max(MAX_TAG_LENGTH, toErrorParams('tagTooLong')),
   note: z.string().max(MAX_NOTE_LENGTH, toErrorParams('noteTooLong')).trim(),
 });
 

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { getErrorText } from './getErrorText';
-import { normalizeTagLabel } from '../../domain/tagLabel';
 import { findTagLabel } from '../../domain/tagList';
 import type { CheckInFormApi } from '../../hooks/useCheckInForm';
 import { getText } from '../../locales';
+import { normalizeTagLabel } from '../../schemas/triggerTag';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';

@@ -70,11 +70,25 @@ describe('entries', () => {
 });
 
 describe('tags', () => {
-  test('composed and decomposed spellings are one tag', async () => {
+  test.each([
+    ['a decomposed accent', 'Caf\u00e9', 'cafe\u0301'],
+    ['a no-break space', 'Long drive', 'LONG\u00a0 DRIVE'],
+    ['a straight apostrophe', 'Kid\u2019s party', "kid's party"],
+    ['a zero-width space', 'Rain', 'Rain \u200b'],
+    ['an emoji presentation selector', 'Cold \u2744', 'Cold \u2744\ufe0f'],
+  ])('a spelling with %s is the same tag', async (_, label, text) => {
     const { checkIn } = createService();
-    await checkIn.addTag('Caf\u00e9');
+    await checkIn.addTag(label);
 
-    expect(await checkIn.addTag('cafe\u0301')).toBe('Caf\u00e9');
+    expect(await checkIn.addTag(text)).toBe(label);
+  });
+
+  test('invisible characters alone add no tag', async () => {
+    const { checkIn } = createService();
+
+    const entry = await checkIn.saveEntry(buildValues({ triggerTags: [], newTag: '\u200b\ufffc' }));
+
+    expect(entry.triggerTags).toEqual([]);
   });
 
   test('a typed tag that is already selected is stored once', async () => {

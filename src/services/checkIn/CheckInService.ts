@@ -1,11 +1,11 @@
 import { CheckInDraftService } from './CheckInDraftService';
 import { computeSeverityTotal } from '../../domain/checkIn';
 import { getSeverityEntryId, getTriggerTagId } from '../../domain/recordIds';
-import { normalizeTagLabel } from '../../domain/tagLabel';
 import { findTagLabel, listOfferedTagLabels, mergeTagLabels } from '../../domain/tagList';
 import { type CheckInFormValues, createCheckInFormSchema } from '../../schemas/checkInForm';
 import type { LocalDate } from '../../schemas/primitives';
 import { SCORE_NAMES, type SeverityEntry } from '../../schemas/severityEntry';
+import { normalizeTagLabel } from '../../schemas/triggerTag';
 import { getToday } from '../currentTime';
 import type { UserContext } from '../userContext';
 
