@@ -8,6 +8,7 @@ export class FakeNotifier implements Notifier {
   /** A request turns `undetermined` into `granted`. */
   permission: 'undetermined' | 'granted' | 'denied' = 'undetermined';
   occurrences: ReminderOccurrence[] = [];
+  isReminderDisplayed = false;
 
   private pressedDate: LocalDate | null = null;
   private readonly pressListeners = new ListenerSet();
@@ -29,6 +30,11 @@ export class FakeNotifier implements Notifier {
 
   async cancel(): Promise<void> {
     this.occurrences = [];
+    this.isReminderDisplayed = false;
+  }
+
+  async dismissDisplayedReminders(): Promise<void> {
+    this.isReminderDisplayed = false;
   }
 
   async takePressedDate(): Promise<LocalDate | null> {

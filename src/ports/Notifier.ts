@@ -11,6 +11,8 @@ export interface Notifier {
   schedule(timeHHmm: string, firstDate?: LocalDate): Promise<void>;
   /** Removes the scheduled reminders and the displayed ones. */
   cancel(): Promise<void>;
+  /** Leaves the schedule in place. */
+  dismissDisplayedReminders(): Promise<void>;
   /** The due date of the last pressed reminder, once, including a press that launched the app. */
   takePressedDate(): Promise<LocalDate | null>;
   /** Fires when `takePressedDate` has a new value. */

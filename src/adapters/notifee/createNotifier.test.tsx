@@ -11,7 +11,8 @@ jest.mock('@notifee/react-native', () => {
     'addListener',
     'removeListeners',
     'cancelAllNotifications',
-    'cancelTriggerNotifications',
+    'cancelAllNotificationsWithIds',
+    'cancelTriggerNotificationsWithIds',
     'createChannel',
     'createTriggerNotification',
     'getInitialNotification',
@@ -29,6 +30,7 @@ const notification = { data: { dueDate: '2027-01-05' } };
 const isAndroid = Platform.OS === 'android';
 const onForegroundEvent = jest.spyOn(notifee, 'onForegroundEvent');
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
+const getTriggerIds = jest.spyOn(notifee, 'getTriggerNotificationIds').mockResolvedValue([]);
 
 installFakeTime();
 afterEach(() => {
@@ -54,10 +56,16 @@ test('schedule creates 30 single, inexact triggers that carry their due date', a
   ]);
 });
 
-test('schedule cancels earlier triggers and keeps a displayed reminder', async () => {
-  await createNotifier(new FakeClock()).schedule('20:00');
+test('schedule cancels only the triggers that it does not replace', async () => {
+  const cancelTriggers = jest.spyOn(notifee, 'cancelTriggerNotifications');
+  getTriggerIds.mockResolvedValueOnce([
+    'check-in-reminder-2027-01-07',
+    'check-in-reminder-2027-01-08',
+  ]);
 
-  expect(nativeModule.cancelTriggerNotifications).toHaveBeenCalledTimes(1);
+  await createNotifier(new FakeClock()).schedule('20:00', '2027-01-08');
+
+  expect(cancelTriggers.mock.calls).toEqual([[['check-in-reminder-2027-01-07']]]);
   expect(nativeModule.cancelAllNotifications).not.toHaveBeenCalled();
 });
 
@@ -115,4 +123,10 @@ test('the initial notification is read once, and only on Android', async () => {
   getInitialNotification.mockRestore();
 
   expect(pressedDates).toEqual([isAndroid ? '2027-01-05' : null, null]);
+});
+
+test('the launch intent of a recreated Android activity is not a press', async () => {
+  nativeModule.getInitialNotification.mockResolvedValueOnce({ notification });
+
+  expect(await createNotifier(new FakeClock()).takePressedDate()).toBeNull();
 });

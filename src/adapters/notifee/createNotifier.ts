@@ -19,9 +19,13 @@ import { COLORS_BY_THEME } from '../../theme/tokens';
 
 const CHANNEL_ID = 'check-in-reminder';
 
+function getNotificationId(dueDate: LocalDate): string {
+  return `${CHANNEL_ID}-${dueDate}`;
+}
+
 function buildNotification(dueDate: LocalDate): Notification {
   return {
-    id: `${CHANNEL_ID}-${dueDate}`,
+    id: getNotificationId(dueDate),
     title: getText('reminder.notification.title'),
     body: getText('reminder.notification.body'),
     data: { dueDate },
@@ -69,8 +73,13 @@ class NotifeeNotifier implements Notifier {
       name: getText('reminder.label'),
       sound: 'default',
     });
-    await notifee.cancelTriggerNotifications();
-    for (const { dueDate, fireAtMs } of listReminderOccurrences(this.clock, timeHHmm, firstDate)) {
+    const occurrences = listReminderOccurrences(this.clock, timeHHmm, firstDate);
+    const renewedIds = new Set(occurrences.map(({ dueDate }) => getNotificationId(dueDate)));
+    const pendingIds = await notifee.getTriggerNotificationIds();
+    // On Android a cancellation resolves before its database delete runs, which could then remove
+    // a new trigger. So a renewed trigger is replaced by its id and never cancelled.
+    await notifee.cancelTriggerNotifications(pendingIds.filter((id) => !renewedIds.has(id)));
+    for (const { dueDate, fireAtMs } of occurrences) {
       await notifee.createTriggerNotification(buildNotification(dueDate), {
         type: TriggerType.TIMESTAMP,
         timestamp: fireAtMs,
@@ -84,11 +93,16 @@ class NotifeeNotifier implements Notifier {
     return notifee.cancelAllNotifications();
   }
 
+  dismissDisplayedReminders(): Promise<void> {
+    return notifee.cancelDisplayedNotifications();
+  }
+
   async takePressedDate(): Promise<LocalDate | null> {
     if (this.isInitialPressUnread) {
       this.isInitialPressUnread = false;
       const initialPress = await notifee.getInitialNotification();
-      this.pressedDate ??= parseDueDate(initialPress?.notification);
+      // Without `pressAction`, this is an old launch intent of an activity that Android recreated.
+      if (initialPress?.pressAction) this.pressedDate ??= parseDueDate(initialPress.notification);
     }
     const { pressedDate } = this;
     this.pressedDate = null;

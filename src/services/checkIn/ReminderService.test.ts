@@ -1,8 +1,8 @@
 import { ReminderService } from './ReminderService';
 import { FakePhone } from '../../../test/fakes/FakePhone';
-import { buildSeverityEntry, TEST_UID } from '../../../test/support/builders';
+import { buildDevice, buildSeverityEntry, TEST_UID } from '../../../test/support/builders';
 import { installFakeTime, setTime } from '../../../test/support/fakeTime';
-import { seedSignedInUser } from '../../../test/support/seedPhone';
+import { seedPairedUser } from '../../../test/support/seedPhone';
 import { ProfileService } from '../ProfileService';
 import { createUserContext } from '../userContext';
 
@@ -11,7 +11,7 @@ installFakeTime();
 async function startService() {
   const phone = new FakePhone();
   phone.notifier.permission = 'granted';
-  await seedSignedInUser(phone, { profile: { reminderTime: '20:00' } });
+  await seedPairedUser(phone, { profile: { reminderTime: '20:00' } });
   const context = createUserContext(phone, TEST_UID);
   const reminder = new ReminderService(context, new ProfileService(context));
   await reminder.start();
@@ -36,6 +36,16 @@ test('after a check-in at 09:00 there is no reminder that evening, and one the n
   await records.saveRecord('severityEntries', buildSeverityEntry());
 
   expect(await getNextFireAtMs(phone)).toBe(Date.parse('2027-01-08T20:00:00-05:00'));
+});
+
+test('a check-in dismisses a displayed reminder', async () => {
+  const { phone, records } = await startService();
+  phone.notifier.isReminderDisplayed = true;
+
+  await records.saveRecord('severityEntries', buildSeverityEntry());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.notifier.isReminderDisplayed).toBe(false);
 });
 
 test('a check-in for yesterday keeps the reminder of today', async () => {
@@ -103,6 +113,16 @@ test('turning the reminder off cancels it', async () => {
   await reminder.setReminderTime(null);
 
   expect(await getNextFireAtMs(phone)).toBeNull();
+});
+
+test('the reminder is suspended while no device is paired', async () => {
+  const { phone, records } = await startService();
+
+  await records.saveRecord('devices', buildDevice({ status: 'unpaired' }));
+  expect(await getNextFireAtMs(phone)).toBeNull();
+
+  await records.saveRecord('devices', buildDevice({ status: 'paired' }));
+  expect(await getNextFireAtMs(phone)).toBe(Date.parse('2027-01-07T20:00:00-05:00'));
 });
 
 test('nothing is scheduled after dispose', async () => {

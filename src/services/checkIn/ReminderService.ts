@@ -1,14 +1,22 @@
 import { addDays } from '../../domain/localDate';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { LocalDate } from '../../schemas/primitives';
+import type { TableName } from '../../schemas/tables';
 import { createReminderStore } from '../../stores/reminderStore';
 import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
 import { getToday } from '../currentTime';
+import { PAIRED_DEVICE_TABLES, readPairedDevice } from '../device/pairedDevice';
 import type { ProfileService } from '../ProfileService';
 import type { UserContext } from '../userContext';
 
-/** Keeps this phone's notifications in step with the profile's `reminderTime` and today's entry. */
+const SCHEDULE_TABLES: readonly TableName[] = [
+  'profiles',
+  'severityEntries',
+  ...PAIRED_DEVICE_TABLES,
+];
+
+/** Derives this phone's notifications from the profile's `reminderTime` and today's entry. */
 export class ReminderService {
   readonly store = createReminderStore();
   private readonly updateTask = new CoalescingTask(() => this.updateSchedule());
@@ -27,7 +35,7 @@ export class ReminderService {
     this.subscriptions = [
       lifecycle.subscribeToForeground(() => this.requestUpdate()),
       records.subscribeToChanges((table) => {
-        if (table === 'profiles' || table === 'severityEntries') this.requestUpdate();
+        if (SCHEDULE_TABLES.includes(table)) this.requestUpdate();
       }),
     ];
     this.requestUpdate();
@@ -78,23 +86,25 @@ export class ReminderService {
     if (this.isDisposed) return;
     const { clock, notifier, records } = this.context;
     const today = getToday(clock);
-    const [profile, todaysEntries, hasPermission] = await Promise.all([
+    const [profile, paired, todaysEntries, hasPermission] = await Promise.all([
       this.profile.getProfile(),
+      readPairedDevice(records),
       records.listInRange('severityEntries', { startDate: today, endDate: today }),
       notifier.hasPermission(),
     ]);
     this.store.setState({ hasPermission });
 
-    const reminderTime = hasPermission ? profile?.reminderTime : null;
+    // Without a calibrated device, neither the check-in nor the reminder's switch is reachable.
+    const reminderTime = hasPermission && paired?.calibration ? profile?.reminderTime : null;
     const isCheckedIn = todaysEntries.length > 0;
     // An unchanged schedule is left alone: renewing it would drop an inexact alarm that is overdue.
     const scheduleKey = [reminderTime, today, isCheckedIn, clock.getTimeZone()].join();
     if (scheduleKey === this.appliedScheduleKey) return;
 
     this.appliedScheduleKey = null;
-    // After a check-in, this dismisses a reminder that is still displayed.
-    if (!reminderTime || isCheckedIn) await notifier.cancel();
     if (reminderTime) await notifier.schedule(reminderTime, addDays(today, isCheckedIn ? 1 : 0));
+    else await notifier.cancel();
+    if (isCheckedIn) await notifier.dismissDisplayedReminders();
     this.appliedScheduleKey = scheduleKey;
   }
 }
