@@ -101,6 +101,15 @@ describe('with an increase from two days ago still in place', () => {
     });
   });
 
+  test.each([-5.9, 8])('a change of %d hPa is not called steady', (pressureChange24h) => {
+    const snapshot = buildWeatherSnapshot({ pressureChange24h });
+
+    expect(deriveBanner({ settings, snapshot })).toMatchObject({
+      kind: 'returnOffered',
+      isSteady: false,
+    });
+  });
+
   test('the earlier offset is offered when the pressure is unknown', () => {
     expect(deriveBanner({ settings, snapshot: null })).toMatchObject({
       kind: 'returnOffered',

@@ -1,6 +1,7 @@
 import { roundToDecimals } from './numbers';
 import { isPressureDrop } from './pressureDrop';
 import { MS_PER_DAY, MS_PER_HOUR } from './timeUnits';
+import { classifyPressureChange } from './weatherConditions';
 import { MAX_INTENSITY_OFFSET, type TherapySettings } from '../schemas/therapySettings';
 import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
 
@@ -30,7 +31,7 @@ export type PressureBannerState =
   | { kind: 'increaseApplied'; dropHpa: number; offset: number; previousOffset: number }
   | {
       kind: 'returnOffered';
-      /** False if no recent snapshot has a pressure change. */
+      /** False if the pressure is falling or rising, or if its change is unknown. */
       isSteady: boolean;
       offset: number;
       targetOffset: number;
@@ -50,7 +51,7 @@ export function derivePressureBanner(inputs: PressureBannerInputs): PressureBann
     if (offsetBeforeWeather === null) return null;
     return {
       kind: 'returnOffered',
-      isSteady: change !== null,
+      isSteady: change !== null && classifyPressureChange(change) === 'steady',
       offset,
       targetOffset: offsetBeforeWeather,
       block: findDeviceBlock(inputs),

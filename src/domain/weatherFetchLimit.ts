@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from './timeUnits';
 import type { WeatherFetch, WeatherLocation } from '../schemas/weatherFetch';
 
-const MIN_FETCH_INTERVAL_MS = MS_PER_HOUR;
+export const MIN_FETCH_INTERVAL_MS = MS_PER_HOUR;
 
 interface FetchRequest {
   location: WeatherLocation;

@@ -79,6 +79,24 @@ describe('readings', () => {
     expect(screen.getByText('ZIP 55401 · Updated 10:00 AM')).toBeOnTheScreen();
   });
 
+  test('the readings stay when the clock is set back by less than the hourly limit', async () => {
+    await renderPairedApp({ profile: { zipCode: '55401' } }, phone);
+
+    setTime('2027-01-07T08:30:00-05:00');
+    await openTab('Weather');
+
+    expect(screen.getByText('1019 hPa')).toBeOnTheScreen();
+    expect(phone.weatherSource.requests).toHaveLength(1);
+  });
+
+  test('a chart with less than a day of readings says that it will fill in', async () => {
+    await seedSnapshot('2027-01-07T08:00:00-05:00');
+
+    await openWeather();
+
+    expect(screen.getByText(/The line fills in/)).toBeOnTheScreen();
+  });
+
   test('the first fetch shows a loading state', async () => {
     phone.weatherSource.responseDelayMs = 2000;
 

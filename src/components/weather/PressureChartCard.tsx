@@ -38,7 +38,8 @@ function PressureChart({ segments }: { segments: PressurePoint[][] }): ReactElem
   const startDate = addDays(useToday(), -PAST_DAY_COUNT);
   const nowMs = useCurrentMinuteMs();
   const midnightMs = nowMs - useClockValue(getCurrentMinuteOfDay) * MS_PER_MINUTE;
-  const pressures = segments.flat().map(({ pressureHpa }) => pressureHpa);
+  const points = segments.flat();
+  const pressures = points.map(({ pressureHpa }) => pressureHpa);
   const latestHpa = pressures.at(-1);
   if (latestHpa === undefined) {
     return (
@@ -75,9 +76,9 @@ function PressureChart({ segments }: { segments: PressurePoint[][] }): ReactElem
           </View>
         </View>
       </View>
-      {pressures.length === 1 && (
+      {points.every(({ observedAt }) => nowMs - observedAt < MS_PER_DAY) && (
         <AppText variant="secondary" color="chartLabel">
-          {getText('weather.chart.firstReading')}
+          {getText('weather.chart.firstDay')}
         </AppText>
       )}
     </>

@@ -61,7 +61,7 @@ export const weather = {
     now: 'Now',
     description: 'Lowest %{lowest}, highest %{highest}, latest %{latest}',
     empty: 'No pressure readings in the last 7 days.',
-    firstReading: 'The line fills in as you open Stillmere over the next few days.',
+    firstDay: 'The line fills in as you open Stillmere over the next few days.',
   },
   attribution: 'Weather data by Open-Meteo.com (CC BY 4.0)',
   banner: {

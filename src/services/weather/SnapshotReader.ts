@@ -1,6 +1,7 @@
 import { sort } from 'd3-array';
 
 import { addDays } from '../../domain/localDate';
+import { MIN_FETCH_INTERVAL_MS } from '../../domain/weatherFetchLimit';
 import type { WeatherSnapshot } from '../../schemas/weatherSnapshot';
 import { getToday } from '../currentTime';
 import type { UserContext } from '../userContext';
@@ -16,7 +17,7 @@ export class SnapshotReader {
     const today = getToday(this.context.clock);
     // After westward travel, the latest snapshot can carry tomorrow's date.
     const range = { startDate: addDays(today, 1 - RECENT_DAY_COUNT), endDate: addDays(today, 1) };
-    return this.sortPastSnapshots(
+    return this.sortValidSnapshots(
       await this.context.records.listInRange('weatherSnapshots', range),
     );
   }
@@ -25,16 +26,19 @@ export class SnapshotReader {
   async findLatestSnapshot(): Promise<WeatherSnapshot | null> {
     return (
       (await this.listRecentSnapshots()).at(-1) ??
-      this.sortPastSnapshots(await this.context.records.listAll('weatherSnapshots')).at(-1) ??
+      this.sortValidSnapshots(await this.context.records.listAll('weatherSnapshots')).at(-1) ??
       null
     );
   }
 
-  /** A snapshot saved while a clock was ahead would otherwise hide every newer one. */
-  private sortPastSnapshots(snapshots: readonly WeatherSnapshot[]): WeatherSnapshot[] {
+  /**
+   * A snapshot saved while a clock was ahead would hide every newer one. It is kept only within
+   * the fetch interval, during which no request would replace it.
+   */
+  private sortValidSnapshots(snapshots: readonly WeatherSnapshot[]): WeatherSnapshot[] {
     const nowMs = this.context.clock.getNowMs();
     return sort(
-      snapshots.filter(({ observedAt }) => observedAt <= nowMs),
+      snapshots.filter(({ observedAt }) => observedAt - nowMs < MIN_FETCH_INTERVAL_MS),
       ({ observedAt }) => observedAt,
     );
   }
