@@ -16,7 +16,7 @@ export const deleteAccount = onCall<{ uid?: unknown } | null, Promise<void>>(
   async ({ auth, data }) => {
     const uid = data?.uid ?? auth?.uid;
     if (auth && auth.uid === uid) return deleteCaller(auth.uid, auth.token.auth_time * 1000);
-    if (typeof uid === 'string' && UID_PATTERN.test(uid) && !(await hasAuthUser(uid))) return;
+    if (typeof uid === 'string' && UID_PATTERN.test(uid) && (await isAccountDeleted(uid))) return;
     throw auth
       ? new HttpsError('permission-denied', 'data.uid is not the uid of the caller')
       : new HttpsError('unauthenticated', 'The request has no ID token');
@@ -36,8 +36,10 @@ async function deleteCaller(uid: string, signedInAtMs: number): Promise<void> {
   await getAuth().deleteUser(uid).catch(ignoreUserNotFound);
 }
 
-async function hasAuthUser(uid: string): Promise<boolean> {
-  return (await getAuth().getUser(uid).catch(ignoreUserNotFound)) !== null;
+/** An auth user that was removed by other means, such as the console, leaves its documents. */
+async function isAccountDeleted(uid: string): Promise<boolean> {
+  if (await getAuth().getUser(uid).catch(ignoreUserNotFound)) return false;
+  return (await getFirestore().collection('users').doc(uid).listCollections()).length === 0;
 }
 
 function ignoreUserNotFound(error: unknown): null {

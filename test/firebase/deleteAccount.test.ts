@@ -7,6 +7,7 @@ import {
   hasAuthUser,
   listUserCollectionIds,
   readDeletionMarkerFields,
+  removeAuthUser,
 } from '../support/emulatorAccounts';
 
 afterAll(disposeFirebaseClients);
@@ -101,6 +102,15 @@ test('a phone that has lost its sign-in can confirm that its account is gone', a
   await client.authClient.signOut();
 
   await expect(client.authClient.deleteAccount(uid)).resolves.toBeUndefined();
+});
+
+test('a missing auth user whose documents remain is not confirmed as deleted', async () => {
+  const { uid } = await createAccountWithData();
+  await removeAuthUser(uid);
+
+  await expect(createFirebaseClient().authClient.deleteAccount(uid)).rejects.toMatchObject({
+    code: 'functions/unauthenticated',
+  });
 });
 
 test('the marker holds only an expiry time, which outlasts an ID token', async () => {

@@ -52,3 +52,8 @@ export async function readDeletionMarkerFields(uid: string) {
 export async function hasAuthUser(uid: string): Promise<boolean> {
   return 'users' in (await sendAdminRequest(`${ACCOUNTS_URL}:lookup`, { localId: [uid] }));
 }
+
+/** Leaves the user's documents, as the Firebase console does. */
+export async function removeAuthUser(uid: string) {
+  await sendAdminRequest(`${ACCOUNTS_URL}:delete`, { localId: uid });
+}
