@@ -7,7 +7,11 @@ import {
   TEST_NOW_MS,
 } from '../../test/support/builders';
 import { installFakeTime } from '../../test/support/fakeTime';
-import { listStoredQueueItems, openRepositories } from '../../test/support/openRepositories';
+import {
+  listStoredQueueItems,
+  listStoredValues,
+  openRepositories,
+} from '../../test/support/openRepositories';
 import { buildPastEntries, buildTriggerTag } from '../../test/support/sampleRecords';
 
 installFakeTime();
@@ -92,6 +96,18 @@ describe('saving', () => {
 
     expect(await openRepositories(phone).records.listAll('severityEntries')).toHaveLength(6);
     expect(listStoredQueueItems(phone)).toHaveLength(6);
+  });
+
+  test('a month of the largest check-ins takes under a quarter of the 2 MB that Android can read', async () => {
+    const { phone, records } = openRepositories();
+    const text = { note: '😴'.repeat(500), triggerTags: Array(50).fill('😴'.repeat(30)) };
+
+    for (const entry of buildPastEntries(37)) {
+      await records.saveRecord('severityEntries', { ...entry, ...text });
+    }
+
+    const [storedText] = listStoredValues(phone, 'records/severityEntries/2026-12');
+    expect(Buffer.byteLength(storedText)).toBeLessThan(500_000);
   });
 
   test.each([3, 800])('reads 4 keys and writes 3 with %i days stored', async (dayCount) => {

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 
-import { ClosableStorage } from './ClosableStorage';
 import { JsonStore } from './JsonStore';
 import { DELETIONS_PARTITION, getDeletedRecordPartition } from './partitions';
 import { PullCursors } from './PullCursors';
+import { SerializedStorage } from './SerializedStorage';
 import {
   getRecordsKey,
   getUserKeyPrefix,
@@ -23,7 +23,7 @@ import type { RecordByTable, TableName } from '../schemas/tables';
 /** One user's partitions, queue and cursors, with the lock that the repositories share. */
 export class UserDatabase {
   /** Every write of this user goes through it, so that `close` can end them all. */
-  readonly storage: ClosableStorage;
+  readonly storage: SerializedStorage;
   readonly store: JsonStore;
   readonly queue: SyncQueue;
   readonly cursors: PullCursors;
@@ -31,7 +31,7 @@ export class UserDatabase {
   private readonly mutex = new Mutex();
 
   constructor({ storage, createUuid }: Pick<Adapters, 'storage' | 'createUuid'>, uid: string) {
-    this.storage = new ClosableStorage(storage);
+    this.storage = new SerializedStorage(storage);
     this.store = new JsonStore(this.storage, {
       keyPrefix: getUserKeyPrefix(uid),
       createUuid,

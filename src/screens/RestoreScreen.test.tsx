@@ -41,19 +41,26 @@ test('a new phone finds the unit by its serial and treats with the restored cali
   expect(phone.crashReporter.reports).toEqual([]);
 });
 
-test('the calibrated device is loaded before routing leaves the Restore screen', async () => {
-  const services = new UserServices(createPhoneWithBackup(), TEST_UID);
-  const thresholdLevels = new Set<number | undefined>();
-  services.sync.store.subscribe(({ isCoreRestored }) => {
-    const { paired } = services.device.store.getState();
-    if (isCoreRestored) thresholdLevels.add(paired?.calibration?.thresholdLevel);
-  });
+test.each([0, 500])(
+  'the calibrated device is loaded before routing leaves Restore, with reads delayed by %i ms',
+  async (readDelayMs) => {
+    const phone = createPhoneWithBackup();
+    jest.spyOn(phone.storage, 'getItem').mockImplementation(async (key) => {
+      if (readDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, readDelayMs));
+      return phone.storage.valuesByKey.get(key) ?? null;
+    });
+    const services = new UserServices(phone, TEST_UID);
+    const thresholdLevels = new Set<number | undefined>();
+    services.sync.store.subscribe(({ isCoreRestored }) => {
+      const { paired } = services.device.store.getState();
+      if (isCoreRestored) thresholdLevels.add(paired?.calibration?.thresholdLevel);
+    });
 
-  await services.start();
-  await jest.advanceTimersByTimeAsync(0);
+    await Promise.all([services.start(), jest.advanceTimersByTimeAsync(30_000)]);
 
-  expect([...thresholdLevels]).toEqual([40]);
-});
+    expect([...thresholdLevels]).toEqual([40]);
+  },
+);
 
 test('a stalled restore shows its progress, then the reason, and completes on a retry', async () => {
   const phone = await signInOnNewPhone('stalled');

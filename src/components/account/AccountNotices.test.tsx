@@ -4,8 +4,9 @@ import { createPhoneWithAccount, TEST_CREDENTIALS } from '../../../test/support/
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { pressButton, renderPairedApp, typeText } from '../../../test/support/renderApp';
 import { AuthError, type AuthFailureReason } from '../../ports/AuthClient';
-import { IS_DELETION_PENDING_VALUE } from '../../services/account/accountValues';
-import { createUserContext } from '../../services/userContext';
+import { LocalValueRepository } from '../../repositories/LocalValueRepository';
+import { PHONE_KEY_PREFIX } from '../../repositories/storageKeys';
+import { PENDING_DELETION_UID_VALUE } from '../../services/account/accountValues';
 
 installFakeTime();
 
@@ -18,8 +19,8 @@ function renderWithDroppedSignIn() {
 async function renderWithPendingDeletion(reason: AuthFailureReason) {
   const phone = createPhoneWithAccount();
   phone.authClient.deletionError = new AuthError(reason);
-  const { localValues } = createUserContext(phone, 'test-uid');
-  await localValues.writeValue(IS_DELETION_PENDING_VALUE, true);
+  const phoneValues = new LocalValueRepository(phone.storage, PHONE_KEY_PREFIX);
+  await phoneValues.writeValue(PENDING_DELETION_UID_VALUE, 'test-uid');
   return renderPairedApp({}, phone);
 }
 

@@ -36,7 +36,6 @@ export class AccountService {
     await this.activeUser.restoreStoredUser();
     this.subscriptions = [
       authClient.subscribeToUser((authUser) => this.authentication.handleAuthUser(authUser)),
-      this.activeUser.activationListeners.subscribe(() => this.retryDeletion()),
       lifecycle.subscribeToForeground(() => this.retryDeletion()),
       network.subscribeToConnectivity((isOnline) => {
         if (isOnline) this.retryDeletion();

@@ -1,17 +1,19 @@
 import { Mutex } from 'async-mutex';
 
 import { type AccountContext, type AccountState, SIGNED_OUT_STATE } from './accountContext';
-import { PENDING_CLEANUP_VALUE, SIGNED_IN_USER_VALUE } from './accountValues';
+import {
+  PENDING_CLEANUP_VALUE,
+  PENDING_DELETION_UID_VALUE,
+  SIGNED_IN_USER_VALUE,
+} from './accountValues';
 import type { AuthUser } from '../../ports/AuthClient';
-import { ListenerSet } from '../../ports/subscription';
-import { removeUserData } from '../../repositories/removeUserData';
+import { hasQueuedChanges, removeUserData } from '../../repositories/userData';
 import { runInBackground } from '../backgroundTask';
 import { IS_CORE_RESTORED_VALUE } from '../sync/syncValues';
 import { UserServices } from '../UserServices';
 
 /** Starts and ends the services and local data of the one user who is signed in on this phone. */
 export class ActiveUserManager {
-  readonly activationListeners = new ListenerSet();
   private readonly mutex = new Mutex();
   private isDisposed = false;
 
@@ -27,7 +29,7 @@ export class ActiveUserManager {
     const { phoneValues } = this.context;
     return this.mutex.runExclusive(async () => {
       if (await phoneValues.readValue(PENDING_CLEANUP_VALUE)) {
-        await this.finishPendingCleanup().catch(this.reportCleanupError);
+        await this.finishSignOut();
         return;
       }
       const user = await phoneValues.readValue(SIGNED_IN_USER_VALUE);
@@ -46,20 +48,24 @@ export class ActiveUserManager {
     });
   }
 
-  /** Does nothing unless `userServices` are the active ones. If it rejects, nothing has changed. */
+  /**
+   * Removes the local data if the queue is empty or `completedDeletion` is set. Does nothing unless
+   * `userServices` are the active ones. If it rejects, nothing has changed.
+   */
   deactivateUser(
     userServices: UserServices,
-    options: { shouldRemoveData: boolean } & Pick<AccountState, 'completedDeletion'>,
+    { completedDeletion }: Pick<AccountState, 'completedDeletion'>,
   ): Promise<void> {
     const { phoneValues, store } = this.context;
-    const { shouldRemoveData, completedDeletion } = options;
     return this.mutex.runExclusive(async () => {
       if (this.isDisposed || store.getState().userServices !== userServices) return;
-      const { uid } = userServices.context;
-      await phoneValues.writeValue(PENDING_CLEANUP_VALUE, { uid, shouldRemoveData });
+      await phoneValues.writeValue(PENDING_CLEANUP_VALUE, {
+        uid: userServices.context.uid,
+        isAccountDeleted: completedDeletion !== null,
+      });
       store.setState({ ...SIGNED_OUT_STATE, completedDeletion });
       await userServices.dispose().catch(this.reportCleanupError);
-      await this.finishPendingCleanup().catch(this.reportCleanupError);
+      await this.finishSignOut();
     });
   }
 
@@ -82,18 +88,25 @@ export class ActiveUserManager {
       throw error;
     }
     this.context.store.setState({ ...SIGNED_OUT_STATE, user, userServices });
-    this.activationListeners.emit();
+  }
+
+  private async finishSignOut(): Promise<void> {
+    const { adapters } = this.context;
+    // Firebase queues a sign-out behind its startup request, which can stall for a minute.
+    runInBackground(adapters, 'account.signOut', adapters.authClient.signOut());
+    await this.finishPendingCleanup().catch(this.reportCleanupError);
   }
 
   private async finishPendingCleanup(): Promise<void> {
     const { adapters, phoneValues } = this.context;
     const cleanup = await phoneValues.readValue(PENDING_CLEANUP_VALUE);
     if (!cleanup) return;
-    // Firebase queues a sign-out behind its startup request, which can stall for a minute.
-    runInBackground(adapters, 'account.signOut', adapters.authClient.signOut());
     await adapters.notifier.cancel().catch(this.reportCleanupError);
     await adapters.documentSharer.removeTemporaryFiles().catch(this.reportCleanupError);
-    if (cleanup.shouldRemoveData) await removeUserData(adapters.storage, cleanup.uid);
+    if (cleanup.isAccountDeleted || !(await hasQueuedChanges(adapters.storage, cleanup.uid))) {
+      await removeUserData(adapters.storage, cleanup.uid);
+    }
+    await phoneValues.writeValue(PENDING_DELETION_UID_VALUE, null);
     await phoneValues.writeValue(SIGNED_IN_USER_VALUE, null);
     await phoneValues.writeValue(PENDING_CLEANUP_VALUE, null);
   }

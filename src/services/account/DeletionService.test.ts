@@ -134,6 +134,29 @@ test('a deletion that the server refused to start is not retried', async () => {
   expect(phone.authClient.hasAccount('test-uid')).toBe(true);
 });
 
+test('a sign-in does not resume a deletion that was pending at the sign-out', async () => {
+  const { phone, account, userServices } = await startWithFailedDeletion(SERVER_FAILURE);
+  phone.cloudStore.fault = 'unavailable';
+  await userServices.context.records.saveRecord('severityEntries', buildSeverityEntry());
+  await account.signOut.signOutUser({ isStopRequired: true, isBackupRequired: false });
+
+  await account.authentication.signIn(TEST_CREDENTIALS);
+  phone.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.authClient.hasAccount('test-uid')).toBe(true);
+});
+
+test('deletion also removes changes that are not backed up', async () => {
+  const { phone, account, userServices } = await startSignedInAccount();
+  phone.cloudStore.fault = 'unavailable';
+  await userServices.context.records.saveRecord('severityEntries', buildSeverityEntry());
+
+  await account.deletion.deleteAccount(password, STRICT);
+
+  expect(listUserKeys(phone)).toEqual([]);
+});
+
 test('a second phone can remove its copy of an account that is already deleted', async () => {
   const { phone, account } = await startSignedInAccount();
   phone.authClient.removeAccount('test-uid');

@@ -1,5 +1,5 @@
 import type { AccountContext, PendingDeletion } from './accountContext';
-import { IS_DELETION_PENDING_VALUE } from './accountValues';
+import { PENDING_DELETION_UID_VALUE } from './accountValues';
 import type { ActiveUserManager } from './ActiveUserManager';
 import type { SignInService } from './SignInService';
 import { stopPairedDevice } from './stopPairedDevice';
@@ -24,23 +24,23 @@ export class DeletionService {
     password: string,
     { isStopRequired, signal }: { isStopRequired: boolean; signal?: AbortSignal },
   ): Promise<'deleted' | 'stopUnconfirmed' | 'cancelled'> {
-    const { userServices } = this.activeUser.requireActiveUser();
-    await this.verifyPassword(password, userServices.context.uid);
+    const { user, userServices } = this.activeUser.requireActiveUser();
+    await this.verifyPassword(password, user.uid);
     if (signal?.aborted) return 'cancelled';
     const isStopConfirmed = await stopPairedDevice(userServices);
     if (!isStopConfirmed && isStopRequired) return 'stopUnconfirmed';
     if (signal?.aborted) return 'cancelled';
 
-    await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, true);
+    await this.context.phoneValues.writeValue(PENDING_DELETION_UID_VALUE, user.uid);
     await this.requestDeletion(userServices);
     return 'deleted';
   }
 
   /** Repeats a request that did not succeed. Its failure appears as `pendingDeletion`. */
   async retryPendingDeletion(): Promise<void> {
+    const uid = await this.context.phoneValues.readValue(PENDING_DELETION_UID_VALUE);
     const { userServices } = this.context.store.getState();
-    if (!userServices) return;
-    if (!(await userServices.context.localValues.readValue(IS_DELETION_PENDING_VALUE))) return;
+    if (userServices?.context.uid !== uid) return;
     await this.requestDeletion(userServices).catch((error: unknown) => {
       if (!(error instanceof AuthError)) throw error;
     });
@@ -83,7 +83,6 @@ export class DeletionService {
       // Therapy may have been started again while the deletion was pending.
       const isStopConfirmed = await stopPairedDevice(userServices);
       await this.activeUser.deactivateUser(userServices, {
-        shouldRemoveData: true,
         completedDeletion: { isStopConfirmed },
       });
     } catch (error) {
@@ -91,8 +90,7 @@ export class DeletionService {
       userServices.sync.resume();
       const isNotStarted = toAuthError(error).reason === 'recentSignInRequired';
       this.setPendingDeletion(userServices, isNotStarted ? 'notStarted' : 'unconfirmed');
-      if (isNotStarted)
-        await userServices.context.localValues.writeValue(IS_DELETION_PENDING_VALUE, false);
+      if (isNotStarted) await this.context.phoneValues.writeValue(PENDING_DELETION_UID_VALUE, null);
       throw error;
     }
   }

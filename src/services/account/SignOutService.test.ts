@@ -4,7 +4,7 @@ import {
   startSignedInAccount,
   TEST_CREDENTIALS,
 } from '../../../test/support/accountSetup';
-import { buildSeverityEntry } from '../../../test/support/builders';
+import { buildSeverityEntry, buildWeatherSnapshot } from '../../../test/support/builders';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { readStoredRecords } from '../../../test/support/seedPhone';
 
@@ -84,6 +84,61 @@ test('a sign-out without a backup keeps the changes on the phone', async () => {
   expect(await readStoredRecords(phone, 'severityEntries')).toHaveLength(1);
 });
 
+describe('a record that is queued after the backup', () => {
+  async function startWithLateChange() {
+    const started = await startSignedInAccount();
+    const { records } = started.userServices.context;
+    started.phone.cloudStore.fault = 'stalled';
+    const unsubscribe = started.account.store.subscribe(() => {
+      unsubscribe();
+      void records.saveRecord('weatherSnapshots', buildWeatherSnapshot());
+    });
+    return started;
+  }
+
+  test('is backed up at the next sign-in', async () => {
+    const { phone, account } = await startWithLateChange();
+    await account.signOut.signOutUser(STRICT);
+    phone.cloudStore.fault = null;
+
+    await account.authentication.signIn(TEST_CREDENTIALS);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.cloudStore.backend.listRecords('test-uid', 'weatherSnapshots')).toHaveLength(1);
+  });
+
+  test('is kept when the next start finishes the sign-out', async () => {
+    const { phone, account } = await startWithLateChange();
+    // The cleanup never passes this call, as if the process had been killed.
+    jest
+      .spyOn(phone.documentSharer, 'removeTemporaryFiles')
+      .mockReturnValueOnce(new Promise(() => undefined));
+    void account.signOut.signOutUser(STRICT);
+    await jest.advanceTimersByTimeAsync(0);
+
+    const restarted = await startAccount(phone);
+
+    expect(restarted.store.getState().user).toBeNull();
+    expect(await readStoredRecords(phone, 'weatherSnapshots')).toHaveLength(1);
+  });
+});
+
+test('sign-out also backs up a record that is queued during the backup', async () => {
+  const { phone, account, userServices } = await startWithOfflineChange();
+  phone.cloudStore.fault = 'unavailable';
+  phone.network.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  phone.cloudStore.fault = 'slow';
+
+  const result = account.signOut.signOutUser(STRICT);
+  await jest.advanceTimersByTimeAsync(1000);
+  await userServices.context.records.saveRecord('weatherSnapshots', buildWeatherSnapshot());
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(await result).toEqual({ kind: 'signedOut' });
+  expect(listUserKeys(phone)).toEqual([]);
+});
+
 test('a sign-out that is cancelled during the backup leaves the user signed in', async () => {
   const { account } = await startSignedInAccount();
   const abortController = new AbortController();
@@ -111,19 +166,32 @@ test.each([0, 1, 3])(
   },
 );
 
-test('a wipe that failed cannot remove what the user saves after signing in again', async () => {
-  const { phone, account } = await startSignedInAccount();
-  const unsubscribe = account.store.subscribe(() => (phone.storage.remainingWriteCount = 0));
-  await account.signOut.signOutUser(STRICT);
-  unsubscribe();
-  phone.storage.remainingWriteCount = Infinity;
-  await account.authentication.signIn(TEST_CREDENTIALS);
-  phone.network.setOnline(false);
-  const { records } = account.store.getState().userServices.context;
-  await records.saveRecord('severityEntries', buildSeverityEntry());
-  await account.dispose();
+describe('a sign-in after a wipe that failed', () => {
+  async function signInAfterFailedWipe() {
+    const { phone, account } = await startSignedInAccount();
+    const unsubscribe = account.store.subscribe(() => (phone.storage.remainingWriteCount = 0));
+    await account.signOut.signOutUser(STRICT);
+    unsubscribe();
+    phone.storage.remainingWriteCount = Infinity;
+    await account.authentication.signIn(TEST_CREDENTIALS);
+    return { phone, account };
+  }
 
-  await startAccount(phone);
+  test('stays signed in to Firebase', async () => {
+    const { phone } = await signInAfterFailedWipe();
 
-  expect(await readStoredRecords(phone, 'severityEntries')).toHaveLength(1);
+    expect(phone.authClient.currentUser).toMatchObject({ uid: 'test-uid' });
+  });
+
+  test('keeps what the user saves afterwards', async () => {
+    const { phone, account } = await signInAfterFailedWipe();
+    phone.network.setOnline(false);
+    const { records } = account.store.getState().userServices.context;
+    await records.saveRecord('severityEntries', buildSeverityEntry());
+    await account.dispose();
+
+    await startAccount(phone);
+
+    expect(await readStoredRecords(phone, 'severityEntries')).toHaveLength(1);
+  });
 });

@@ -31,10 +31,7 @@ export class SignOutService {
     if (pendingChangeCount > 0 && isBackupRequired)
       return { kind: 'backupIncomplete', pendingChangeCount };
 
-    await this.activeUser.deactivateUser(userServices, {
-      shouldRemoveData: pendingChangeCount === 0,
-      completedDeletion: null,
-    });
+    await this.activeUser.deactivateUser(userServices, { completedDeletion: null });
     return { kind: 'signedOut' };
   }
 }

@@ -9,22 +9,18 @@ export const SIGNED_IN_USER_VALUE: LocalValueDefinition<AuthUser | null> = {
   defaultValue: null,
 };
 
-export interface UserCleanup {
-  uid: string;
-  /** False keeps changes that are not backed up for the user's next sign-in. */
-  shouldRemoveData: boolean;
-}
+const cleanupSchema = z.object({ uid: z.string(), isAccountDeleted: z.boolean() }).nullable();
 
 /** Set from the start of a sign-out or wipe to its end, so that the next start can finish it. */
-export const PENDING_CLEANUP_VALUE: LocalValueDefinition<UserCleanup | null> = {
+export const PENDING_CLEANUP_VALUE: LocalValueDefinition<z.infer<typeof cleanupSchema>> = {
   name: 'pendingCleanup',
-  schema: z.object({ uid: z.string(), shouldRemoveData: z.boolean() }).nullable(),
+  schema: cleanupSchema,
   defaultValue: null,
 };
 
-/** Stored per user. True from the first `deleteAccount` call, whose response may be lost. */
-export const IS_DELETION_PENDING_VALUE: LocalValueDefinition<boolean> = {
-  name: 'account/isDeletionPending',
-  schema: z.boolean(),
-  defaultValue: false,
+/** Set from the first `deleteAccount` call, whose response may be lost, until the sign-in ends. */
+export const PENDING_DELETION_UID_VALUE: LocalValueDefinition<string | null> = {
+  name: 'pendingDeletionUid',
+  schema: z.string().nullable(),
+  defaultValue: null,
 };

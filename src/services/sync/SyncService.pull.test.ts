@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 import { FakeCloudBackend } from '../../../test/fakes/FakeCloudBackend';
 import {
   buildDevice,
@@ -9,7 +11,7 @@ import {
 } from '../../../test/support/builders';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { TEST_KEY_PREFIX } from '../../../test/support/openRepositories';
-import { buildPastEntries } from '../../../test/support/sampleRecords';
+import { buildPastEntries, SAMPLE_RECORD_BY_TABLE } from '../../../test/support/sampleRecords';
 import {
   createPhoneOnBackend,
   flushSync,
@@ -18,6 +20,7 @@ import {
   startSync,
 } from '../../../test/support/startSync';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/timeUnits';
+import { TABLE_NAMES } from '../../schemas/tables';
 
 installFakeTime();
 
@@ -77,6 +80,26 @@ test('an incomplete history stays pending across a restart, and is retried after
   expect(await records.listAll('severityEntries')).toHaveLength(10);
   expect(sync.store.getState()).toMatchObject({ isHistoryPending: false, pullFailure: null });
 });
+
+test.each(range(24))(
+  'a restore killed after %i writes completes at the next start',
+  async (writeCount) => {
+    const backend = new FakeCloudBackend();
+    for (const table of TABLE_NAMES) {
+      backend.writeRecord(TEST_UID, table, SAMPLE_RECORD_BY_TABLE[table], TEST_NOW_MS - MS_PER_DAY);
+    }
+    const phone = createPhoneOnBackend(backend);
+    phone.storage.remainingWriteCount = writeCount;
+    const killedClient = await startSync(phone);
+    expect(killedClient.sync.store.getState().pullFailure).toBe('internal');
+
+    const { records, sync } = await restartSync(killedClient);
+
+    const restoredRecords = await Promise.all(TABLE_NAMES.map((table) => records.listAll(table)));
+    expect(restoredRecords.flat()).toEqual(Object.values(SAMPLE_RECORD_BY_TABLE));
+    expect(sync.store.getState()).toMatchObject({ isCoreRestored: true, isHistoryPending: false });
+  },
+);
 
 test('a pull with nothing new downloads no document, also after a restart', async () => {
   const client = await startSync(createPhoneWithCloudEntries(90));

@@ -80,7 +80,11 @@ export class SyncService {
    */
   async backUpNow(): Promise<number> {
     const { requests, syncRepository } = this.context;
-    const push = this.pushTask.pushAllChanges().then(() => true);
+    const push = this.pushTask
+      .pushAllChanges()
+      // Covers the changes that were queued during the first pass.
+      .then(() => this.pushTask.pushNewChanges())
+      .then(() => true);
     for (;;) {
       const { responseCount } = requests;
       const isComplete = await pTimeout(push, { milliseconds: IDLE_TIMEOUT_MS, message: false });

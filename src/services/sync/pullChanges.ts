@@ -51,7 +51,7 @@ async function pullCoreTables(context: PullContext): Promise<void> {
 
   await localValues.writeValue(IS_HISTORY_PENDING_VALUE, true);
   await localValues.writeValue(IS_CORE_RESTORED_VALUE, true);
-  // Storage answers in order, so the listeners of the merged records have read them by now.
+  // `SerializedStorage` ran these writes after the reads that load the restored device.
   store.setState({ isCoreRestored: true, isHistoryPending: true, restoreProgress: 0 });
 }
 

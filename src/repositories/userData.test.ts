@@ -1,4 +1,4 @@
-import { removeUserData } from './removeUserData';
+import { removeUserData } from './userData';
 import {
   buildDevice,
   buildSeverityEntry,
@@ -64,7 +64,7 @@ test('closing waits for the saves and local values in progress', async () => {
   void localValues.writeValue(IS_CORE_RESTORED_VALUE, true);
 
   const valuesAtClose = database.close().then(() => listStoredValues(phone, ''));
-  await jest.advanceTimersByTimeAsync(500);
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(await valuesAtClose).toHaveLength(4);
 });
