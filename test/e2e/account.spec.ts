@@ -81,7 +81,10 @@ test('a user reviews Settings and deletes the account after one failure', async 
   await app.inspectScreen('account-deleted');
 });
 
-test('a user whose sign-in was dropped signs in again from Home', async ({ app, page }) => {
+test('a user whose sign-in was dropped cancels a sign-out and signs in again', async ({
+  app,
+  page,
+}) => {
   await app.openWithHistory(1);
   await page.evaluate(() => {
     const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
@@ -89,6 +92,15 @@ test('a user whose sign-in was dropped signs in again from Home', async ({ app, 
   });
   await page.reload();
 
+  await app.openTab('Check-in');
+  await page.getByLabel('Note', { exact: true }).fill('Stiff morning');
+  await app.openTab('Settings');
+  await app.pressButton('Sign out');
+  await app.expectText('1 check-in is not saved');
+  await app.inspectScreen('account-sign-out-warnings');
+  await app.pressButton('Cancel');
+
+  await app.openTab('Home');
   await app.pressButton('Sign in again');
   await app.inspectScreen('account-sign-in-again');
   await page.getByLabel('Password', { exact: true }).fill(app.credentials.password);

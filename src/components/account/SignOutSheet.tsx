@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
+import { SignOutWarnings } from './SignOutWarnings';
 import { StopUnconfirmedNotice } from './StopUnconfirmedNotice';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { getText } from '../../locales';
@@ -8,7 +9,7 @@ import type { SignOutResult } from '../../services/account/SignOutService';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 
-/** Each warning is shown once, and the next press goes on in spite of it. */
+/** An unconfirmed stop and an incomplete backup each interrupt the sign-out once. */
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { account } = useAppServices();
   const [abortController] = useState(() => new AbortController());
@@ -35,6 +36,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
         onClose();
       }}
     >
+      <SignOutWarnings />
       {result?.kind === 'stopUnconfirmed' && <StopUnconfirmedNotice />}
       {result?.kind === 'backupIncomplete' && (
         <Notice

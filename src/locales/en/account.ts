@@ -67,6 +67,18 @@ export const account = {
       message:
         'If you sign out now, your data stays on this phone, and backup finishes the next time you sign in here.',
     },
+    drafts: {
+      title: { one: '1 check-in is not saved', other: '%{count} check-ins are not saved' },
+      message:
+        'Unsaved answers and notes are not backed up. To keep them, save them in Check-in before you sign out.',
+    },
+    signInDropped: {
+      title: 'Your sign-in has expired',
+      message:
+        'Your data comes back only if you can sign in again. If you are not sure that you can, export your data first.',
+    },
+    deletionPending:
+      'If you sign out, Stillmere stops trying to delete your account, and it may still exist.',
   },
   deletion: {
     action: 'Delete account',
