@@ -9,6 +9,7 @@ import {
   disposeFirebaseClients,
   listUserCollectionIds,
 } from '../support/emulatorAccounts';
+import { listFormat1Records } from '../support/format1Records';
 import { buildPastEntries, SAMPLE_RECORD_BY_TABLE } from '../support/sampleRecords';
 import { waitForPull } from '../support/waitForPull';
 
@@ -58,6 +59,23 @@ test('a new phone restores every table', async () => {
 
   for (const table of TABLE_NAMES) {
     expect(await second.records.listAll(table)).toEqual([SAMPLE_RECORD_BY_TABLE[table]]);
+  }
+});
+
+test('the records of format 1 pass the rules and are restored whole', async () => {
+  for (const table of TABLE_NAMES) {
+    for (const record of listFormat1Records(table)) {
+      await account.client.cloudStore.writeRecord(account.uid, table, record);
+    }
+  }
+  const client = await startOfflinePhone();
+
+  await syncInOrder(client);
+
+  for (const table of TABLE_NAMES) {
+    expect(new Set(await client.records.listAll(table))).toEqual(
+      new Set(listFormat1Records(table)),
+    );
   }
 });
 
