@@ -93,6 +93,35 @@ test('a return does not override a larger decrease in flight', async () => {
   expect(listSentOffsets()).toEqual([-5]);
 });
 
+test('a return does not raise a level that an unconfirmed decrease has lowered', async () => {
+  const { adjustment, device, simulator, listSentOffsets } = await startInPressureDrop({
+    intensityOffset: 2,
+    offsetBeforeWeather: 0,
+  });
+  await device.therapy.startTherapy();
+  simulator.injectFault('setOffset', 'dropReplyAndStatus');
+  simulator.injectFault('getStatus', 'ignore');
+  void device.intensity.setOffset(-5);
+  await advanceSeconds(6);
+
+  void adjustment.revertIncrease();
+  await advanceSeconds(10);
+
+  expect(listSentOffsets()).toEqual([-5]);
+});
+
+test('a return after a recalibration is discarded', async () => {
+  const { adjustment, device } = await startInPressureDrop({
+    intensityOffset: 7,
+    offsetBeforeWeather: 5,
+  });
+  await device.calibration.startCalibration();
+  await advanceSeconds(8);
+  await device.calibration.confirmSensation();
+
+  expect(await adjustment.revertIncrease()).toEqual({ kind: 'discarded' });
+});
+
 test('an increase requested while disconnected is not sent on reconnect', async () => {
   const { adjustment, device, simulator, listSentOffsets } = await startInPressureDrop();
   simulator.setInRange(false);
