@@ -1,10 +1,10 @@
 import { QueryObserver } from '@tanstack/react-query';
 
+import { createRecordQueryClient, invalidateOnRecordChanges } from './recordQueryClient';
 import { FakePhone } from '../../test/fakes/FakePhone';
 import { buildCalibration, buildDevice, TEST_UID } from '../../test/support/builders';
 import { installFakeTime } from '../../test/support/fakeTime';
 import { createUserContext } from '../services/userContext';
-import { createRecordQueryClient, invalidateOnRecordChanges } from './recordQueryClient';
 
 installFakeTime();
 
@@ -32,6 +32,19 @@ test('a write during the first fetch is not missed', async () => {
   await jest.advanceTimersByTimeAsync(50);
 
   await records.saveRecord('calibrations', buildCalibration());
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(observer.getCurrentResult().data).toBe(1);
+});
+
+test('a write during the fetch of a hidden screen is not missed', async () => {
+  const { observer, records } = observeSlowQuery();
+  await jest.advanceTimersByTimeAsync(50);
+  observer.setOptions({ ...observer.options, enabled: false });
+
+  await records.saveRecord('calibrations', buildCalibration());
+  await jest.advanceTimersByTimeAsync(1000);
+  observer.setOptions({ ...observer.options, enabled: true });
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(observer.getCurrentResult().data).toBe(1);

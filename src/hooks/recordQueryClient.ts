@@ -46,10 +46,9 @@ export function invalidateOnRecordChanges(
       changedTables.clear();
       const predicate = (query: Query): boolean =>
         tables.some((table) => query.meta?.tables.includes(table));
-      // An invalidation does not restart a first fetch, which may have read the old records.
-      const wasFetching = queryClient.isFetching({ predicate }) > 0;
+      // A fetch in progress may have read the old records, and its result would count as fresh.
+      await queryClient.cancelQueries({ predicate });
       await queryClient.invalidateQueries({ predicate });
-      if (wasFetching) await queryClient.invalidateQueries({ predicate });
     }
     isRefetching = false;
   }
