@@ -56,12 +56,14 @@ export function getRecordedRange(
 /** Adds 0 for each date of `recordedRange` that `minutesByDate` lacks, and keeps only `range`. */
 export function fillUntreatedDates(
   minutesByDate: ValuesByDate,
-  recordedRange: DateRange,
+  recordedRange: DateRange | null,
   range?: DateRange,
 ): ValuesByDate {
   const filled = new Map<LocalDate, number>();
-  for (const date of listDatesInRange(range ?? recordedRange)) {
-    if (isInDateRange(date, recordedRange)) filled.set(date, 0);
+  if (recordedRange) {
+    for (const date of listDatesInRange(range ?? recordedRange)) {
+      if (isInDateRange(date, recordedRange)) filled.set(date, 0);
+    }
   }
   minutesByDate.forEach((minuteCount, date) => {
     if (!range || isInDateRange(date, range)) filled.set(date, minuteCount);

@@ -73,6 +73,12 @@ test('the selected day survives a round trip through the coarsest interval', () 
   expect(describeViewport(changeInterval(quarters, 'day')).selectedDate).toBe('2026-03-10');
 });
 
+test('without a selection, the coarsest interval selects the date that was in view', () => {
+  const quarters = changeInterval(scrollToIndex(DAY_POINTS, AT_TODAY, 100), 'quarter');
+
+  expect(describeViewport(quarters).selectedDate).toBe('2025-04-01');
+});
+
 test('zooming shows the whole range and selects a date that has data', () => {
   const week = { startDate: '2026-03-08', endDate: '2026-03-14' };
 

@@ -78,8 +78,10 @@ export function scrollToIndex(
   };
 }
 
+/** Centers and selects the selected date, or else the date in the middle of the viewport. */
 export function changeInterval(position: TrendPosition, interval: TrendInterval): TrendPosition {
-  return { ...position, interval, centerDate: position.selectedDate ?? position.centerDate };
+  const date = position.selectedDate ?? position.centerDate;
+  return { interval, centerDate: date, selectedDate: date };
 }
 
 /** Centers `range` at `interval`, and selects the date with data that is nearest its middle. */

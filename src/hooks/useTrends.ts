@@ -1,9 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
 
-import { getMetricHistoryQuery, type MetricHistory } from './metricHistoryQuery';
+import type { MetricHistory } from './metricHistoryQuery';
 import { useToday } from './useClockValue';
-import { useUserServices } from '../contexts/ServicesContext';
+import { useMetricHistory } from './useMetricHistory';
 import type { MetricId } from '../domain/metrics';
 import { buildMetricSeries, type MetricSeries } from '../domain/metricSeries';
 import type { TrendInterval, TrendPoint } from '../domain/trendSeries';
@@ -17,7 +17,13 @@ import {
 } from '../domain/trendViewport';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 
+interface MetricSelection {
+  metricId: MetricId;
+  comparisonId: MetricId | null;
+}
+
 const EMPTY_HISTORY: MetricHistory = { valuesByDate: new Map(), overviewPoints: [] };
+const INITIAL_SELECTION: MetricSelection = { metricId: 'therapyMinutes', comparisonId: null };
 const INITIAL_POSITION: TrendPosition = { interval: 'day', centerDate: null, selectedDate: null };
 
 /** `series` consists of gaps until `query` has data. */
@@ -45,20 +51,18 @@ export interface Trends extends MetricTrend {
 /** The state of the Trends screen, which its chart and its list share. */
 export function useTrends(): Trends {
   const today = useToday();
-  const [metricId, setMetricId] = useState<MetricId>('therapyMinutes');
-  const [comparisonId, setComparisonId] = useState<MetricId | null>(null);
+  const [{ metricId, comparisonId }, setSelection] = useState(INITIAL_SELECTION);
   const [position, setPosition] = useState(INITIAL_POSITION);
 
-  const { history } = useUserServices();
   const { interval } = position;
-  const query = useQuery(getMetricHistoryQuery(history, metricId, today));
+  const query = useMetricHistory(metricId, today);
   const { valuesByDate, overviewPoints } = query.data ?? EMPTY_HISTORY;
   const series = useMemo(
     () => buildMetricSeries(metricId, { valuesByDate, interval, today }),
     [metricId, valuesByDate, interval, today],
   );
   // Without a comparison this shares `query`'s cache entry, and so reads nothing.
-  const comparisonQuery = useQuery(getMetricHistoryQuery(history, comparisonId ?? metricId, today));
+  const comparisonQuery = useMetricHistory(comparisonId ?? metricId, today);
   const comparisonValues = (comparisonQuery.data ?? EMPTY_HISTORY).valuesByDate;
   const comparisonSeries = useMemo(
     () =>
@@ -70,7 +74,21 @@ export function useTrends(): Trends {
   const { points } = series;
   const viewport = getViewport(points, position);
   const { firstIndex, visibleCount } = viewport;
-  const visiblePoints = points.slice(firstIndex, firstIndex + visibleCount);
+
+  // These keep their identity, so that a tap on a point renders neither the tiles nor the pickers.
+  const visiblePoints = useMemo(
+    () => points.slice(firstIndex, firstIndex + visibleCount),
+    [points, firstIndex, visibleCount],
+  );
+  const selectMetric = useCallback((nextId: MetricId) => {
+    setSelection((current) => ({
+      metricId: nextId,
+      comparisonId: nextId === current.comparisonId ? current.metricId : current.comparisonId,
+    }));
+  }, []);
+  const selectInterval = useCallback((nextInterval: TrendInterval) => {
+    setPosition((current) => changeInterval(current, nextInterval));
+  }, []);
 
   return {
     query,
@@ -85,13 +103,9 @@ export function useTrends(): Trends {
     },
     overviewPoints,
     comparison: comparisonSeries && { query: comparisonQuery, series: comparisonSeries },
-    selectMetric: (nextId) => {
-      setMetricId(nextId);
-      if (nextId === comparisonId) setComparisonId(metricId);
-    },
-    selectComparison: setComparisonId,
-    selectInterval: (nextInterval) =>
-      setPosition((current) => changeInterval(current, nextInterval)),
+    selectMetric,
+    selectComparison: (nextId) => setSelection({ metricId, comparisonId: nextId }),
+    selectInterval,
     selectPoint: (index) =>
       setPosition((current) => ({ ...current, selectedDate: points[index]?.startDate ?? null })),
     scrollToPoint: (index) => setPosition((current) => scrollToIndex(points, current, index)),

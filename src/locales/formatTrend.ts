@@ -18,6 +18,8 @@ import type { DateRange, LocalDate } from '../schemas/primitives';
 
 /** A date this recent is unambiguous without its year. */
 const RECENT_DAY_COUNT = 180;
+/** Fewer would let two labels overlap on a 320-point screen with a comparison axis. */
+const DAYS_PER_TICK = 5;
 
 /** `Dec 13 – 19`, `Mar 29 – Apr 4, 2026` or `Jan 8, 2025 – Jan 7, 2027`. */
 export function formatTrendRange({ startDate, endDate }: DateRange, today: LocalDate): string {
@@ -32,6 +34,11 @@ export function formatTrendRange({ startDate, endDate }: DateRange, today: Local
   const endStyle = getMonthStart(startDate) === getMonthStart(endDate) ? 'day' : 'monthDay';
   const range = joinRange(formatDate(startDate, 'monthDay'), formatDate(endDate, endStyle));
   return isYearShown ? getText('trends.dateRangeInYear', { range, year }) : range;
+}
+
+/** Both ends carry the year, because a report is read long after it is made. */
+export function formatReportRange({ startDate, endDate }: DateRange): string {
+  return joinRange(formatDate(startDate, 'monthDayYear'), formatDate(endDate, 'monthDayYear'));
 }
 
 /** `Tue, Jan 5`, `March 2026` or `Oct – Dec 2026`; a week or a clipped point as a range. */
@@ -76,13 +83,12 @@ export function getPointActionLabel(metricId: MetricId, interval: TrendInterval)
   return getText(isSleep ? 'trends.point.openNight' : 'trends.point.openDay');
 }
 
-/** Null for a point without a label. A month's name or a year marks where it begins. */
+/** Null for a point without a label. A day names its month, as no other date follows a drag. */
 export function formatDateTick(startDate: LocalDate, interval: TrendInterval): string | null {
   const month = Number(startDate.slice(5, 7));
   const dayOfMonth = Number(startDate.slice(8));
   if (interval === 'day') {
-    if (toDayNumber(startDate) % 2 === 0) return null;
-    return formatDate(startDate, dayOfMonth <= 2 ? 'month' : 'day');
+    return toDayNumber(startDate) % DAYS_PER_TICK === 0 ? formatDate(startDate, 'monthDay') : null;
   }
   if (interval === 'week') return dayOfMonth <= 7 ? formatDate(startDate, 'month') : null;
   if (month === 1) return formatDate(startDate, 'year');

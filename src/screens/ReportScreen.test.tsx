@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakePhone } from '../../test/fakes/FakePhone';
-import { buildSeverityEntry } from '../../test/support/builders';
+import { buildSeverityEntry, TEST_UID } from '../../test/support/builders';
 import { installFakeTime } from '../../test/support/fakeTime';
 import { openTab, pressButton, pressControl, renderPairedApp } from '../../test/support/renderApp';
 import { seedRecords } from '../../test/support/seedPhone';
+import { IS_HISTORY_PENDING_VALUE } from '../services/sync/syncValues';
+import { createUserContext } from '../services/userContext';
 
 installFakeTime();
 
-async function openReport(tabName = 'Settings') {
-  const phone = new FakePhone();
+async function openReport(tabName = 'Settings', phone = new FakePhone()) {
   await seedRecords(phone, 'severityEntries', [
     buildSeverityEntry({ date: '2026-11-01', total: 8 }),
     buildSeverityEntry({ total: 4, note: 'Walked to the lake' }),
@@ -56,6 +57,27 @@ test('notes are shared once they are switched on', async () => {
   await pressButton('Share PDF');
 
   expect(sharedDocuments[0]?.content).toContain('Walked to the lake');
+});
+
+describe('while a restore is unfinished', () => {
+  let phone: FakePhone;
+
+  beforeEach(async () => {
+    phone = new FakePhone();
+    phone.network.setOnline(false);
+    await createUserContext(phone, TEST_UID).localValues.writeValue(IS_HISTORY_PENDING_VALUE, true);
+    await openReport('Settings', phone);
+  });
+
+  test('the screen says that history is missing', () => {
+    expect(screen.getByText('Some history is still to come')).toBeOnTheScreen();
+  });
+
+  test('the report is marked as incomplete', async () => {
+    await pressButton('Share PDF');
+
+    expect(phone.documentSharer.sharedDocuments[0]?.content).toContain('Incomplete:');
+  });
 });
 
 test('a second tap while the share sheet is opening is ignored', async () => {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
+import { BackupNotices } from '../components/backup/BackupNotices';
 import { ReportContentsCard } from '../components/report/ReportContentsCard';
 import { ReportPeriodCard } from '../components/report/ReportPeriodCard';
 import { Button } from '../components/ui/Button';
@@ -14,6 +15,7 @@ import { useUserServices } from '../contexts/ServicesContext';
 import { getReportPeriod, type ReportMonthCount } from '../domain/reportPeriod';
 import { useToday } from '../hooks/useClockValue';
 import { useReportSummary } from '../hooks/useReportSummary';
+import { useSyncState } from '../hooks/useSyncState';
 import { getText } from '../locales';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -23,6 +25,7 @@ export function ReportScreen({ navigation }: StackScreenProps<'Report'>): ReactE
   const [includesNotes, setIncludesNotes] = useState(false);
   const { range } = getReportPeriod(useToday(), monthCount);
   const summaryQuery = useReportSummary(range);
+  const isHistoryPending = useSyncState((state) => state.isHistoryPending);
   const sharing = useMutation({
     mutationFn: () => report.shareReport({ monthCount, includesNotes }),
     onError: () => showToast(getText('report.shareFailed'), { isError: true }),
@@ -42,6 +45,7 @@ export function ReportScreen({ navigation }: StackScreenProps<'Report'>): ReactE
         />
       }
     >
+      {isHistoryPending && <BackupNotices />}
       <ReportPeriodCard monthCount={monthCount} range={range} onChange={setMonthCount} />
       <QueryContent query={summaryQuery} loadingHeight={210}>
         {(summary) => (

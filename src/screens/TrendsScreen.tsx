@@ -25,15 +25,23 @@ export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>): ReactEle
   const [isListShown, setIsListShown] = useState(false);
   const isHistoryPending = useSyncState((state) => state.isHistoryPending);
   const { query, today } = trends;
+  const { interval } = trends.position;
   const { group } = METRICS[trends.series.metricId];
 
   function openPoint(point: TrendPoint): void {
-    const { interval } = trends.position;
     if (interval !== 'day') trends.zoomToPoint(point, FINER_INTERVALS[interval]);
     else if (group === 'sleep') navigation.navigate('SleepNight', { nightOf: point.startDate });
     else navigation.navigate('DayDetail', { date: point.startDate });
   }
 
+  const pickers = (
+    <TrendPickers
+      selectedGroup={group}
+      interval={interval}
+      onSelectMetric={trends.selectMetric}
+      onSelectInterval={trends.selectInterval}
+    />
+  );
   const fallback = (
     <QueryContent query={query}>{() => <TrendEmptyCard group={group} />}</QueryContent>
   );
@@ -61,11 +69,11 @@ export function TrendsScreen({ navigation }: TabScreenProps<'Trends'>): ReactEle
       }
     >
       {isListShown ? (
-        <TrendList trends={trends} fallback={fallback} onOpenPoint={openPoint} />
+        <TrendList trends={trends} pickers={pickers} fallback={fallback} onOpenPoint={openPoint} />
       ) : (
         <>
           {isHistoryPending && <BackupNotices />}
-          <TrendPickers trends={trends} />
+          {pickers}
           {query.isError || query.data?.valuesByDate.size === 0 ? (
             fallback
           ) : (

@@ -7,7 +7,7 @@ import { formatDateTick } from '../../locales/formatTrend';
 import { AppText } from '../ui/AppText';
 
 export const DATE_AXIS_HEIGHT = 20;
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 60;
 
 interface DateAxisProps extends PageLayout {
   points: readonly TrendPoint[];
@@ -33,17 +33,12 @@ export const DateAxis = memo(function DateAxis({
     if (column === -1 || column === visibleCount - 1) {
       return { left: (index + 1) * pointWidth - LABEL_WIDTH, textAlign: 'right' };
     }
-    return getCenteredAlignment(index);
-  }
-
-  function getCenteredAlignment(index: number): TextStyle {
     return { left: (index + 0.5) * pointWidth - LABEL_WIDTH / 2, textAlign: 'center' };
   }
 
   return points.slice(firstIndex, firstIndex + visibleCount).map(({ startDate }, offset) => {
     const label = formatDateTick(startDate, interval);
     if (label === null) return null;
-    const index = firstIndex + offset;
     return (
       <AppText
         key={startDate}
@@ -51,7 +46,7 @@ export const DateAxis = memo(function DateAxis({
         color="chartLabel"
         style={[
           { position: 'absolute', top: PLOT_HEIGHT + 2, width: LABEL_WIDTH },
-          label.length > 2 ? getAlignment(index) : getCenteredAlignment(index),
+          getAlignment(firstIndex + offset),
         ]}
       >
         {label}

@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -36,8 +36,6 @@ export function OverviewStrip({
   const { colors } = useTheme();
   const [barsWidth, setBarsWidth] = useState(0);
   const pointWidth = barsWidth / pointCount;
-  const [minValue = 0, maxValue = 0] = extent(points, ({ value }) => value);
-  const getBarHeight = scaleLinear([minValue, maxValue], BAR_HEIGHT_RANGE);
 
   const getFirstIndex = (centerX: number): number => {
     'worklet';
@@ -69,20 +67,7 @@ export function OverviewStrip({
         className="h-touch flex-row items-end pb-2"
         style={{ paddingHorizontal: FRAME_PADDING }}
       >
-        {points.map(({ startDate, endDate, value }) => {
-          const isVisible = endDate >= visibleRange.startDate && startDate <= visibleRange.endDate;
-          const isHighlighted = isVisible && value !== null;
-          return (
-            <View
-              key={startDate}
-              className={`mx-[0.75px] flex-1 rounded-full ${isHighlighted ? 'bg-chartLine' : 'bg-chartLabel'}`}
-              style={{
-                height: value === null ? 2 : getBarHeight(value),
-                opacity: isHighlighted ? 1 : 0.4,
-              }}
-            />
-          );
-        })}
+        <OverviewBars points={points} {...visibleRange} />
         <Animated.View
           style={[
             {
@@ -102,3 +87,25 @@ export function OverviewStrip({
     </GestureDetector>
   );
 }
+
+const OverviewBars = memo(function OverviewBars({
+  points,
+  ...visibleRange
+}: DateRange & { points: readonly TrendPoint[] }): ReactNode {
+  const [minValue = 0, maxValue = 0] = extent(points, ({ value }) => value);
+  const getBarHeight = scaleLinear([minValue, maxValue], BAR_HEIGHT_RANGE);
+  return points.map(({ startDate, endDate, value }) => {
+    const isVisible = endDate >= visibleRange.startDate && startDate <= visibleRange.endDate;
+    const isHighlighted = isVisible && value !== null;
+    return (
+      <View
+        key={startDate}
+        className={`mx-[0.75px] flex-1 rounded-full ${isHighlighted ? 'bg-chartLine' : 'bg-chartLabel'}`}
+        style={{
+          height: value === null ? 2 : getBarHeight(value),
+          opacity: isHighlighted ? 1 : 0.4,
+        }}
+      />
+    );
+  });
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OverviewStrip } from './OverviewStrip';
@@ -95,7 +95,7 @@ export function TrendChart({ trends }: { trends: Trends }): ReactElement {
   );
 }
 
-function ValueAxis({
+const ValueAxis = memo(function ValueAxis({
   series,
   side,
 }: {
@@ -115,4 +115,4 @@ function ValueAxis({
       ))}
     </View>
   );
-}
+});

@@ -46,7 +46,7 @@ export function DayCheckInCard({ entry, onOpen }: DayCheckInCardProps): ReactEle
         </View>
       ))}
       <AppText variant="caption" color="textMuted">
-        {getText('dayDetail.checkIn.scale')}
+        {getText('metrics.scoreScale')}
       </AppText>
       {entry.triggerTags.length > 0 && (
         <View className="flex-row flex-wrap gap-2">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { REPORT_MONTH_COUNTS, type ReportMonthCount } from '../../domain/reportPeriod';
 import { getText } from '../../locales';
-import { formatReportRange } from '../../locales/formatReportRange';
+import { formatReportRange } from '../../locales/formatTrend';
 import type { DateRange } from '../../schemas/primitives';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PeriodChart } from './PeriodChart';
@@ -10,10 +11,12 @@ import {
   getComparisonRange,
   type PeriodComparison,
 } from '../../domain/periodComparison';
+import type { ValuesByDate } from '../../domain/trendSeries';
 import { getDailyValuesQuery } from '../../hooks/dailyValuesQuery';
 import { useToday } from '../../hooks/useClockValue';
 import { getText } from '../../locales';
 import { formatDuration } from '../../locales/format';
+import type { LocalDate } from '../../schemas/primitives';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyCard';
@@ -35,20 +38,25 @@ interface TrendCardProps {
 export function TrendCard({ metricId }: TrendCardProps): ReactElement {
   const { history } = useUserServices();
   const today = useToday();
-  const query = useQuery(getDailyValuesQuery(history, metricId, getComparisonRange(today)));
+  const query = useQuery({
+    ...getDailyValuesQuery(history, metricId, getComparisonRange(today)),
+    enabled: useIsFocused(),
+  });
   return (
     <QueryContent query={query} loadingHeight={170}>
       {(minutesByDate) => (
-        <ComparisonCard metricId={metricId} comparison={comparePeriods(minutesByDate, today)} />
+        <ComparisonCard metricId={metricId} minutesByDate={minutesByDate} today={today} />
       )}
     </QueryContent>
   );
 }
 
-function ComparisonCard({
+const ComparisonCard = memo(function ComparisonCard({
   metricId,
-  comparison,
-}: TrendCardProps & { comparison: PeriodComparison }): ReactElement {
+  minutesByDate,
+  today,
+}: TrendCardProps & { minutesByDate: ValuesByDate; today: LocalDate }): ReactElement {
+  const comparison = comparePeriods(minutesByDate, today);
   const { previous, recent, change } = comparison;
   const title = getText(`trendCards.${metricId}.title`);
   if (previous.value === null && recent.value === null) {
@@ -99,7 +107,7 @@ function ComparisonCard({
       </View>
     </Card>
   );
-}
+});
 
 function formatChange({ recent, change }: PeriodComparison): string {
   if (recent.value === null) return getText('trendCards.noRecentData');

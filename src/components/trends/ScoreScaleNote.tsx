@@ -14,7 +14,7 @@ export function ScoreScaleNote({ metricId, color }: ScoreScaleNoteProps): ReactE
   if (METRICS[metricId].unit !== 'score' || metricId === 'total') return null;
   return (
     <AppText variant="caption" color={color} className="px-1">
-      {getText('trends.scoreScale')}
+      {getText('metrics.scoreScale')}
     </AppText>
   );
 }

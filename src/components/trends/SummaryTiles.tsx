@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MetricId } from '../../domain/metrics';
@@ -16,7 +16,10 @@ interface SummaryTilesProps {
   points: readonly TrendPoint[];
 }
 
-export function SummaryTiles({ metricId, points }: SummaryTilesProps): ReactElement {
+export const SummaryTiles = memo(function SummaryTiles({
+  metricId,
+  points,
+}: SummaryTilesProps): ReactElement {
   const summary = summarizePoints(points);
   return (
     <View className="-mx-1 -mb-1 flex-row flex-wrap gap-1.5">
@@ -48,4 +51,4 @@ export function SummaryTiles({ metricId, points }: SummaryTilesProps): ReactElem
       })}
     </View>
   );
-}
+});

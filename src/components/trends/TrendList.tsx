@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { MetricTitle } from './MetricTitle';
 import { ScoreScaleNote } from './ScoreScaleNote';
 import { TrendListRow } from './TrendListRow';
-import { TrendPickers } from './TrendPickers';
 import { buildTrendListItems, type TrendListItem } from '../../domain/trendListItems';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
@@ -18,13 +17,19 @@ const LEADING_ITEM_COUNT = 4;
 
 interface TrendListProps {
   trends: Trends;
+  pickers: ReactElement;
   /** Shown while there is no point to list. */
   fallback: ReactElement;
   onOpenPoint: (point: TrendPoint) => void;
 }
 
 /** The chart's points as rows. Each interval opens at the date that the chart would show. */
-export function TrendList({ trends, fallback, onOpenPoint }: TrendListProps): ReactElement {
+export function TrendList({
+  trends,
+  pickers,
+  fallback,
+  onOpenPoint,
+}: TrendListProps): ReactElement {
   const { points } = trends.series;
   const { interval, centerDate } = trends.position;
   const items = useMemo(() => buildTrendListItems(points, interval), [points, interval]);
@@ -63,7 +68,7 @@ export function TrendList({ trends, fallback, onOpenPoint }: TrendListProps): Re
         }
         ListHeaderComponent={
           <View className="gap-1" style={{ paddingTop: RADII.header + SCREEN_MARGIN }}>
-            <TrendPickers trends={trends} />
+            {pickers}
             <View className="flex-row px-1">
               <MetricTitle trends={trends} color="primary" />
             </View>

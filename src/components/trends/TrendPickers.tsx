@@ -1,14 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAIN_METRIC_IDS, METRIC_GROUPS, METRICS } from '../../domain/metrics';
-import { TREND_INTERVALS } from '../../domain/trendSeries';
-import type { Trends } from '../../hooks/useTrends';
+import {
+  MAIN_METRIC_IDS,
+  METRIC_GROUPS,
+  type MetricGroup,
+  type MetricId,
+} from '../../domain/metrics';
+import { TREND_INTERVALS, type TrendInterval } from '../../domain/trendSeries';
 import { getText } from '../../locales';
 import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-export function TrendPickers({ trends }: { trends: Trends }): ReactElement {
+interface TrendPickersProps {
+  selectedGroup: MetricGroup;
+  interval: TrendInterval;
+  onSelectMetric: (metricId: MetricId) => void;
+  onSelectInterval: (interval: TrendInterval) => void;
+}
+
+export const TrendPickers = memo(function TrendPickers({
+  selectedGroup,
+  interval,
+  onSelectMetric,
+  onSelectInterval,
+}: TrendPickersProps): ReactElement {
   return (
     <View className="gap-2.5">
       <View
@@ -21,8 +37,8 @@ export function TrendPickers({ trends }: { trends: Trends }): ReactElement {
             key={group}
             role="radio"
             label={getText(`trends.groups.${group}`)}
-            isSelected={group === METRICS[trends.series.metricId].group}
-            onPress={() => trends.selectMetric(MAIN_METRIC_IDS[group])}
+            isSelected={group === selectedGroup}
+            onPress={() => onSelectMetric(MAIN_METRIC_IDS[group])}
             className="grow !px-1.5"
           />
         ))}
@@ -33,9 +49,9 @@ export function TrendPickers({ trends }: { trends: Trends }): ReactElement {
           value,
           label: getText(`trends.intervals.${value}`),
         }))}
-        value={trends.position.interval}
-        onChange={trends.selectInterval}
+        value={interval}
+        onChange={onSelectInterval}
       />
     </View>
   );
-}
+});

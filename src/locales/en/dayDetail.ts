@@ -27,7 +27,6 @@ export const dayDetail = {
   },
   checkIn: {
     title: 'Check-in',
-    scale: '0 is no problem and 10 is the worst.',
     edit: 'Edit check-in',
     add: 'Add a check-in',
     empty: 'No check-in for this day',

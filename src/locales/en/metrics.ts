@@ -20,6 +20,7 @@ export const metrics = {
     pressureHpa: 'Pressure',
     pressureChange24h: '24-hour change',
   },
+  scoreScale: '0 is no problem and 10 is the worst.',
   units: {
     score: 'of %{max}',
     fahrenheit: '%{degrees} °F',

@@ -3,7 +3,6 @@ export const report = {
   subtitle: 'One page to bring to your visit',
   period: 'Period',
   monthCount: { one: '1 month', other: '%{count} months' },
-  dateRange: '%{startDate} – %{endDate}',
   contents: {
     label: 'What it shows',
     therapy: '%{value} a day on average',
@@ -32,6 +31,10 @@ export const report = {
     previousPeriod: 'Previous period: %{range}',
     missingInsights:
       'Insights need at least %{requiredCount} check-ins. This period has %{entryCount}.',
+    insightGroups: {
+      therapy: 'Days are split at the median therapy time.',
+      pressure: 'Drop: over 6 hPa in 24 hours, that day or the day before.',
+    },
     noValue: '–',
     sections: {
       therapy: {
@@ -75,6 +78,8 @@ export const report = {
       title: 'Therapy and symptom report',
       patient: 'Patient',
       birthDate: 'Date of birth',
+      incomplete:
+        'Incomplete: this phone was still restoring its history, so these figures may leave out records.',
       settings: 'Current settings',
       settingsPending: 'A newer change is not on the device yet',
       current: 'This period',

@@ -6,7 +6,6 @@ export const trends = {
   intervalPicker: 'Time in each point',
   intervals: { day: '1 day', week: '1 week', month: '1 month', quarter: '3 months' },
   changeMetric: '%{metric}. Change what is shown',
-  scoreScale: '0 is no problem and 10 is the worst.',
   labeledValue: '%{label}: %{value}',
   dateRange: '%{start} – %{end}',
   dateRangeInYear: '%{range}, %{year}',

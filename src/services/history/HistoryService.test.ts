@@ -1,4 +1,3 @@
-import { HistoryService } from './HistoryService';
 import { FakePhone } from '../../../test/fakes/FakePhone';
 import {
   buildSeverityEntry,
@@ -139,20 +138,32 @@ describe('therapy minutes', () => {
     expect(readKeys).not.toContain('2022-08');
   });
 
-  test('have gaps in place of 0 until a restore ends, which is reported as a change', async () => {
-    const { context, device, sync } = services;
-    const history = new HistoryService(context, device, sync.store);
+  test('have gaps in place of 0 until a restore ends', async () => {
     await seedSessions(['2027-01-03']);
     setLastDownload('2027-01-07');
-    sync.store.setState({ isHistoryPending: true });
-    expect((await history.getDailyValues('therapyMinutes', RANGE)).size).toBe(1);
-    const listener = jest.fn();
-    context.records.subscribeToChanges(listener);
+    services.sync.store.setState({ isHistoryPending: true });
+    expect(await listTherapyMinutes()).toEqual([60, null, null, null, null]);
 
-    sync.store.setState({ isHistoryPending: false });
+    services.sync.store.setState({ isHistoryPending: false });
+
+    expect(await listTherapyMinutes()).toEqual([60, 0, 0, 0, 0]);
+  });
+
+  test('stay inside the range during a restore', async () => {
+    await seedSessions(['2027-01-02'], { startedAt: toInstant('2027-01-02', '23:40') });
+    services.sync.store.setState({ isHistoryPending: true });
+
+    expect(await getValues('therapyMinutes', RANGE)).toEqual({ '2027-01-03': 40 });
+  });
+
+  test('are reported as changed when a restore ends', () => {
+    services.sync.store.setState({ isHistoryPending: true });
+    const listener = jest.fn();
+    services.context.records.subscribeToChanges(listener);
+
+    services.sync.store.setState({ isHistoryPending: false });
 
     expect(listener).toHaveBeenCalledWith('therapySessions');
-    expect((await history.getDailyValues('therapyMinutes', RANGE)).size).toBe(5);
   });
 
   test('are reported as changed only when the date of the last download changes', () => {

@@ -41,6 +41,11 @@ export class HistoryService {
     });
   }
 
+  /** True while this phone holds only part of the backed-up history. */
+  isRestorePending(): boolean {
+    return this.syncStore.getState().isHistoryPending;
+  }
+
   /** Unordered. A date without data has no key, but an untreated day has 0 therapy minutes. */
   async getDailyValues(metricId: MetricId, range?: DateRange): Promise<ValuesByDate> {
     if (isMetricOfTable(metricId, 'severityEntries')) {
@@ -78,13 +83,16 @@ export class HistoryService {
 
   private async getDailyTherapyMinutes(range?: DateRange): Promise<ValuesByDate> {
     const minutesByDate = sumTherapyMinutesByDate(await this.device.sessions.listSessions(range));
-    // During a restore, a day's sessions may not have arrived yet.
-    if (this.syncStore.getState().isHistoryPending) return minutesByDate;
-    const recordedRange = getRecordedRange(
+    return fillUntreatedDates(minutesByDate, await this.readRecordedRange(), range);
+  }
+
+  /** Null during a restore, because a day's sessions may not have arrived yet. */
+  private async readRecordedRange(): Promise<DateRange | null> {
+    if (this.isRestorePending()) return null;
+    return getRecordedRange(
       await this.listBoundarySessions(),
       this.getLastDownloadDate(this.device.store.getState()),
     );
-    return recordedRange ? fillUntreatedDates(minutesByDate, recordedRange, range) : minutesByDate;
   }
 
   /** The sessions of the oldest and newest stored month, which include the first and the last. */

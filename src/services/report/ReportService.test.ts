@@ -56,7 +56,7 @@ describe('figures', () => {
       { date: '2027-01-07', total: 6 },
     );
 
-    expect(listRowCells(await shareReport(), 'Overall severity')).toEqual(['7', '3']);
+    expect(listRowCells(await shareReport(), 'Overall severity')).toEqual(['7.0', '3.0']);
   });
 
   test('a section without previous data has no previous column', async () => {
@@ -76,17 +76,17 @@ describe('figures', () => {
   });
 
   test.each([
-    ['Pain', '1'],
-    ['Fatigue', '2'],
-    ['Sleep quality', '3'],
-    ['Activity', '4'],
-    ['Mood', '5'],
+    ['Pain', '1.0'],
+    ['Fatigue', '2.0'],
+    ['Sleep quality', '3.0'],
+    ['Activity', '4.0'],
+    ['Mood', '5.0'],
     ['Sleep efficiency', '86%'],
     ['Time to fall asleep', '24 min'],
     ['Awake at night', '42 min'],
-    ['Awakenings', '3'],
-    ['Leg movements', '37'],
-    ['Position changes', '18'],
+    ['Awakenings', '3.0'],
+    ['Leg movements', '37.0'],
+    ['Position changes', '18.0'],
     ['Time out of bed', '9 min'],
   ])('%s is %s', async (label, expectedText) => {
     await seedEntries({ pain: 1, fatigue: 2, sleep: 3, activity: 4, mood: 5, total: 3 });
@@ -98,13 +98,23 @@ describe('figures', () => {
   test('a day before the 730-day range is left out of 24 months', async () => {
     await seedEntries({ date: '2025-01-07', total: 10 }, { date: '2025-01-08', total: 2 });
 
-    expect(listRowCells(await shareReport({ monthCount: 24 }), 'Overall severity')).toEqual(['2']);
+    expect(listRowCells(await shareReport({ monthCount: 24 }), 'Overall severity')).toEqual([
+      '2.0',
+    ]);
   });
 
   test('the insights name the triggers of hard days', async () => {
     await seedWeekOfEntries({ total: 8, triggerTags: ['Stress'] });
 
     expect(await shareReport()).toContain('>Stress<');
+  });
+
+  test('each comparison defines its groups', async () => {
+    await seedWeekOfEntries({});
+
+    expect(await shareReport()).toMatch(
+      /Therapy and severity.*median therapy time.*Pressure and severity.*over 6 hPa.*Triggers/s,
+    );
   });
 });
 

@@ -47,6 +47,7 @@ export class ReportService {
   async shareReport({ monthCount, includesNotes }: ReportOptions): Promise<void> {
     const { clock, documentSharer } = this.context;
     const { range, previousRange, interval } = getReportPeriod(getToday(clock), monthCount);
+    const isIncomplete = this.history.isRestorePending();
     const [current, previous, insights, entriesWithNotes] = await Promise.all([
       this.readRangeData(range),
       previousRange && this.readRangeData(previousRange),
@@ -58,6 +59,7 @@ export class ReportService {
       interval,
       current,
       previous: previous && hasValues(previous) ? previous : null,
+      isIncomplete,
       insights,
       entriesWithNotes,
       deviceState: this.device.store.getState(),

@@ -4,17 +4,18 @@ import { REPORT_SECTIONS, type ReportData } from './reportData';
 import { buildSectionView } from './reportSections';
 import { buildSettingsView } from './reportSettings';
 import { REPORT_TEMPLATE } from './reportTemplate';
-import { MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
+import { type Insights, MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
 import { getText } from '../../locales';
-import { describeInsights } from '../../locales/describeInsights';
+import { describeInsights, type InsightDescription } from '../../locales/describeInsights';
 import { formatDate } from '../../locales/format';
 import { formatMetricValue } from '../../locales/formatMetric';
-import { formatReportRange } from '../../locales/formatReportRange';
+import { formatReportRange } from '../../locales/formatTrend';
 
 const LABEL_NAMES = [
   'title',
   'patient',
   'birthDate',
+  'incomplete',
   'settings',
   'settingsPending',
   'current',
@@ -47,9 +48,10 @@ export function renderReport(data: ReportData): string {
     previousPeriod:
       data.previous &&
       getText('report.document.previousPeriod', { range: formatReportRange(data.previous.range) }),
+    isIncomplete: data.isIncomplete,
     settings: buildSettingsView(data.deviceState, data.uses24HourClock),
     sections: REPORT_SECTIONS.map((section) => buildSectionView(section, data)),
-    insights: insights.kind === 'ready' ? describeInsights(insights) : [],
+    insights: insights.kind === 'ready' ? buildInsightViews(insights) : [],
     missingInsightsReason:
       insights.kind === 'insufficientData' &&
       getText('report.document.missingInsights', {
@@ -63,4 +65,18 @@ export function renderReport(data: ReportData): string {
       tags: triggerTags.join(', '),
     })),
   });
+}
+
+/** The therapy and pressure insights define their groups, which on Trends a sheet explains. */
+function buildInsightViews(
+  insights: Insights,
+): (InsightDescription & { groupDefinition?: string })[] {
+  const groupDefinitions = [
+    getText('report.document.insightGroups.therapy'),
+    getText('report.document.insightGroups.pressure'),
+  ];
+  return describeInsights(insights).map((description, index) => ({
+    ...description,
+    groupDefinition: groupDefinitions[index],
+  }));
 }

@@ -28,6 +28,8 @@ export interface ReportData {
   current: RangeData;
   /** Null if the previous period has no data. */
   previous: RangeData | null;
+  /** True if the records were read during a restore. */
+  isIncomplete: boolean;
   insights: Insights;
   /** Empty unless the user chose to include notes. */
   entriesWithNotes: SeverityEntry[];

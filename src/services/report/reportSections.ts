@@ -1,7 +1,7 @@
 import { buildChartView, type ChartView } from './reportChart';
 import type { RangeData, ReportData, ReportSection } from './reportData';
 import { TABLE_ROW_HEIGHT } from './reportStyles';
-import { METRIC_IDS, type MetricId, METRICS } from '../../domain/metrics';
+import { listMetricIds, type MetricId, METRICS } from '../../domain/metrics';
 import {
   buildRangeSeries,
   computeRangeMean,
@@ -10,7 +10,7 @@ import {
 } from '../../domain/trendSeries';
 import { getText } from '../../locales';
 import { formatNumber } from '../../locales/format';
-import { formatMetricParts, getMetricLabel } from '../../locales/formatMetric';
+import { formatMetricValue, getMetricLabel } from '../../locales/formatMetric';
 
 const THERAPY_USE_FIELDS = ['meanLevel', 'sessionCount', 'treatedDayCount'] as const;
 
@@ -63,7 +63,7 @@ export function buildSectionView(section: ReportSection, data: ReportData): Sect
 
 function listRowDefinitions({ group, mainMetricId }: ReportSection): RowDefinition[] {
   return [
-    ...METRIC_IDS.filter((metricId) => METRICS[metricId].group === group).map(defineMetricRow),
+    ...listMetricIds(group).map(defineMetricRow),
     ...(group === 'therapy' ? THERAPY_USE_FIELDS.map(defineTherapyUseRow) : []),
     {
       label: getText(`report.document.sections.${group}.dayCount`),
@@ -80,9 +80,17 @@ function defineMetricRow(metricId: MetricId): RowDefinition {
         : getMetricLabel(metricId),
     formatCell: (rangeData) => {
       const { value } = computeMean(rangeData, metricId);
-      return value === null ? null : formatMetricParts(metricId, value)[0];
+      return value === null ? null : formatMean(metricId, value);
     },
   };
+}
+
+/** A score or a count always has one decimal, so that a column's decimal points align. */
+function formatMean(metricId: MetricId, value: number): string {
+  const { unit } = METRICS[metricId];
+  return unit === 'score' || unit === 'count'
+    ? formatNumber(value, 1)
+    : formatMetricValue(metricId, value);
 }
 
 function defineTherapyUseRow(field: (typeof THERAPY_USE_FIELDS)[number]): RowDefinition {

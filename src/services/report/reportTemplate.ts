@@ -66,7 +66,7 @@ const INSIGHT = `
     {{/title}}
     {{/barPairs}}
   </table>
-  <small>{{detail}}</small>
+  <small>{{groupDefinition}} {{detail}}</small>
 </div>`;
 
 const NOTES = `
@@ -102,6 +102,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
       <p class="blank"><small>{{labels.birthDate}}</small></p>
     </div>
   </header>
+  {{#isIncomplete}}<p><b>{{labels.incomplete}}</b></p>{{/isIncomplete}}
   {{#settings}}${SETTINGS}{{/settings}}
   {{#sections}}${FIGURES}{{/sections}}
   <section>
