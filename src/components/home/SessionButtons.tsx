@@ -12,7 +12,10 @@ import { runInBackground } from '../../services/backgroundTask';
 import { Button } from '../ui/Button';
 import { DOUBLE_TAP_MS, StopButton } from '../ui/StopButton';
 
-type SessionPress = 'startAlone' | 'startBesideStop' | 'stop';
+/** Each new object restarts the `DOUBLE_TAP_MS` timeout. */
+interface SessionPress {
+  kind: 'startAlone' | 'startBesideStop' | 'stop';
+}
 
 export function SessionButtons({
   state,
@@ -24,28 +27,30 @@ export function SessionButtons({
   const { context, device } = useUserServices();
   const { colors } = useTheme();
   const [startBlock, setStartBlock] = useState<StartBlock | null>(null);
-  // Start and Stop replace each other, so the second tap of a double tap would undo the first.
+  // Start and Stop replace each other, so a repeated tap would undo the first one.
   const [recentPress, setRecentPress] = useState<SessionPress | null>(null);
+  const isStopping = state.kind === 'stopping';
   useEffect(() => {
-    if (!recentPress) return;
+    if (!recentPress || isStopping) return;
     const timer = setTimeout(() => setRecentPress(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [recentPress]);
+  }, [isStopping, recentPress]);
 
   function handleStart(): void {
+    if (recentPress?.kind === 'stop') setRecentPress({ kind: 'stop' });
     if (recentPress) return;
-    setRecentPress(canStop ? 'startBesideStop' : 'startAlone');
+    setRecentPress({ kind: canStop ? 'startBesideStop' : 'startAlone' });
     runInBackground(context, 'therapy.start', device.therapy.startTherapy().then(setStartBlock));
   }
 
   function handleStop(): void {
-    if (recentPress === 'startAlone') return;
-    setRecentPress('stop');
+    if (recentPress?.kind === 'startAlone') return;
+    setRecentPress({ kind: 'stop' });
     runInBackground(context, 'therapy.stop', device.therapy.stopTherapy());
   }
 
   // A Stop that was already on screen is never ignored, so Start stays to receive the second tap.
-  const isStarting = state.kind === 'starting' || recentPress === 'startBesideStop';
+  const isStarting = state.kind === 'starting' || recentPress?.kind === 'startBesideStop';
   return (
     <View className="flex-row flex-wrap-reverse gap-2.5">
       {(isStartOffered(state) || isStarting) && (
