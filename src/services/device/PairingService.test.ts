@@ -44,6 +44,19 @@ test('pairing the same serial again reuses its record', async () => {
   ]);
 });
 
+test('pairing a unit again after its reset writes the stored program', async () => {
+  const { device, simulator } = await startPairedDevice();
+  await device.settings.editSettings({ sleepMode: 'none' });
+  await flushTasks();
+  await device.pairing.unpairDevice({ isStopRequired: true });
+  simulator.resetToFactoryState();
+
+  await device.pairing.pairDevice(DEFAULT_UNIT.bluetoothId);
+  await flushTasks();
+
+  expect(simulator.getState().settings.sleepMode).toBe('none');
+});
+
 test('another unit needs its own calibration', async () => {
   const { device, phone } = await startUnpairedDevice();
   phone.deviceLink.simulators.push(

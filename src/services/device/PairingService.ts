@@ -28,6 +28,8 @@ export class PairingService {
     await records.insertMissingRecords('therapySettings', [
       { ...buildDefaultTherapySettings(id), updatedAt: 0 },
     ]);
+    // The unit may have been reset since it confirmed the program.
+    await records.updateReadings('therapySettings', id, () => ({ syncedToDevice: false }));
     await records.saveRecord('devices', {
       electrodeInstalledAt: nowMs,
       electrodeUsedMinutes: 0,
