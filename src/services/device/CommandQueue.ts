@@ -26,7 +26,7 @@ export class CommandQueue {
 
   /**
    * Call at the moment of a tap. The sender discards every command that has not been written by
-   * the time of the next Stop or link loss.
+   * the time of the next Stop, link loss or move to the background.
    */
   createSender(): CommandSender {
     const generation = this.generation;

@@ -113,6 +113,25 @@ test('a notification that was queued during a suspension does not move the deadl
   expect([...deadlines]).toEqual([Date.parse('2027-01-07T10:00:00-05:00')]);
 });
 
+test('a status request that spans a suspension does not move the deadline', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  await device.therapy.startTherapy();
+  const deadlines = new Set();
+  device.store.subscribe((state) => deadlines.add(state.status.endsAt));
+  simulator.replyDelayMs = 100;
+  phone.lifecycle.enterBackground();
+  phone.lifecycle.enterForeground();
+  await flushTasks();
+
+  phone.lifecycle.enterBackground();
+  setTime('2027-01-07T09:10:00-05:00');
+  await advanceSeconds(1);
+  phone.lifecycle.enterForeground();
+  await advanceSeconds(1);
+
+  expect([...deadlines]).toEqual([Date.parse('2027-01-07T10:00:00-05:00')]);
+});
+
 describe('when the stored Bluetooth id belongs to another unit', () => {
   async function startBesideOtherUnit() {
     const phone = new FakePhone();

@@ -29,6 +29,7 @@ export class ConnectionService {
   /** True from the background until the first status request in the foreground has ended. */
   private isHoldingStatuses = false;
   private heldStatus: DeviceStatus | null = null;
+  private backgroundCount = 0;
 
   constructor(private readonly context: DeviceContext) {}
 
@@ -59,6 +60,7 @@ export class ConnectionService {
    */
   handleBackground(): void {
     this.isHoldingStatuses = true;
+    this.backgroundCount += 1;
   }
 
   handleBluetoothState(bluetoothState: BluetoothState): void {
@@ -83,11 +85,16 @@ export class ConnectionService {
   /** A link that does not answer counts as lost, so that no stale status is shown as live. */
   async refreshStatus(): Promise<void> {
     const { commandQueue, lifecycle, store } = this.context;
+    if (!lifecycle.isForeground()) return;
+    const { backgroundCount } = this;
     const previousStatus = store.getState().status;
     const outcome = await commandQueue.runRequest((link) => link.requestStatus());
+    // This answer may predate a suspension. The foreground makes its own request.
+    if (backgroundCount !== this.backgroundCount) return;
+
     const { heldStatus } = this;
     this.heldStatus = null;
-    this.isHoldingStatuses = !lifecycle.isForeground();
+    this.isHoldingStatuses = false;
     if (outcome?.kind === 'confirmed') {
       if (heldStatus) this.statusListeners.emit(heldStatus);
     } else if (outcome && store.getState().status === previousStatus) {

@@ -9,13 +9,23 @@ import {
   startDeviceServices,
   startPairedDevice,
 } from '../../../test/support/startDevice';
+import { TapAudit } from '../../../test/support/TapAudit';
 import { clampNumber } from '../../domain/numbers';
 
 installFakeTime();
 
+const faultArbitrary = fc.constantFrom('reject', 'ignore', 'dropReply', 'dropReplyAndStatus');
+
 const actionArbitrary = fc.oneof(
-  fc.record({ type: fc.constantFrom('tapStart', 'tapStart', 'tapStop') }),
+  fc.record({ type: fc.constant('tapStart') }),
+  fc.record({ type: fc.constantFrom('tapStart', 'tapStop') }),
   fc.record({ type: fc.constant('tapIntensity'), step: fc.constantFrom(-4, -1, 1, 3) }),
+  fc.record({
+    type: fc.constant('tapMinusAfterFault'),
+    step: fc.constantFrom(-4, 3),
+    durationMs: fc.constantFrom(0, 5000),
+    fault: faultArbitrary,
+  }),
   fc.record({ type: fc.constant('setInRange'), isInRange: fc.constantFrom(false, true, true) }),
   fc.record({
     type: fc.constant('injectFault'),
@@ -27,7 +37,7 @@ const actionArbitrary = fc.oneof(
       'getStatus',
       'readLog',
     ),
-    fault: fc.constantFrom('reject', 'ignore', 'dropReply', 'dropReplyAndStatus'),
+    fault: faultArbitrary,
   }),
   fc.record({ type: fc.constantFrom('restartApp', 'toggleSessionLength') }),
   fc.record({
@@ -54,25 +64,18 @@ async function runScenario({ replyDelayMs, actions }) {
   let { device } = setup;
   simulator.replyDelayMs = replyDelayMs;
 
-  // A tap permits one request. Stop, a lost link and a restart withdraw the permissions.
-  let permittedRequests = [];
-  const unpermittedRequests = [];
-  const handleRequest = simulator.handleRequest.bind(simulator);
-  simulator.handleRequest = (request) => {
-    const requestKey = getRequestKey(request);
-    const permissionIndex = permittedRequests.indexOf(requestKey);
-    if (permissionIndex >= 0) permittedRequests.splice(permissionIndex, 1);
-    else if (requestKey) unpermittedRequests.push(request);
-    return handleRequest(request);
-  };
+  const audit = new TapAudit(simulator, () => ({
+    thresholdLevel: 40,
+    intensityOffset: device.store.getState().paired.settings.intensityOffset,
+  }));
 
   const actionRunners = {
     tapStart() {
-      if (device.therapy.getStartBlock() === null) permittedRequests.push('writeLevel', 'start');
+      if (device.therapy.getStartBlock() === null) audit.permitStart();
       void device.therapy.startTherapy();
     },
     tapStop() {
-      permittedRequests = [];
+      audit.revokePermissions();
       void device.therapy.stopTherapy();
     },
     tapIntensity({ step }) {
@@ -82,17 +85,24 @@ async function runScenario({ replyDelayMs, actions }) {
         -10,
         10,
       );
-      if (connection === 'connected') permittedRequests.push(`setOffset ${offset}`);
+      if (connection === 'connected') audit.permitOffset(offset, step > 0);
       // The save fails if a restart kills the app first.
       device.intensity.setOffset(offset).catch(() => undefined);
     },
+    async tapMinusAfterFault({ step, fault, durationMs }) {
+      simulator.injectFault('setOffset', fault);
+      actionRunners.tapIntensity({ step });
+      await flushTasks();
+      actionRunners.tapIntensity({ step: -1 });
+      await jest.advanceTimersByTimeAsync(durationMs);
+    },
     setInRange({ isInRange }) {
-      if (!isInRange) permittedRequests = [];
+      if (!isInRange) audit.revokePermissions();
       simulator.setInRange(isInRange);
     },
     injectFault: ({ requestName, fault }) => simulator.injectFault(requestName, fault),
     async restartApp() {
-      permittedRequests = [];
+      audit.revokePermissions();
       phone.storage.remainingWriteCount = 0;
       await device.dispose();
       await flushTasks();
@@ -105,6 +115,7 @@ async function runScenario({ replyDelayMs, actions }) {
     },
     advanceTime: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
     suspendApp({ minuteCount }) {
+      audit.revokePermissions();
       phone.lifecycle.enterBackground();
       jest.setSystemTime(Date.now() + minuteCount * 60_000);
       phone.lifecycle.enterForeground();
@@ -120,18 +131,7 @@ async function runScenario({ replyDelayMs, actions }) {
   await advanceMinutes(2);
   actionRunners.tapStop();
   await advanceMinutes(2);
-  return { phone, simulator, unpermittedRequests };
-}
-
-/** Null for a request that can neither start therapy nor change its level. */
-function getRequestKey(request) {
-  if (request.name === 'setOffset') return `setOffset ${request.offset}`;
-  if (request.name === 'writeSettings') {
-    return 'thresholdLevel' in request.settings || 'intensityOffset' in request.settings
-      ? 'writeLevel'
-      : null;
-  }
-  return request.name === 'start' || request.name === 'calibrateStep' ? request.name : null;
+  return { phone, simulator, unpermittedRequests: audit.unpermittedRequests };
 }
 
 function assertForEachScenario(checkResult) {

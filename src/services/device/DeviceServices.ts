@@ -95,14 +95,17 @@ export class DeviceServices {
   }
 
   private handleStatus(status: DeviceStatus): void {
-    const previousEndsAt = this.store.getState().status?.endsAt ?? null;
+    const { status: previous, pendingCommandName } = this.store.getState();
     const snapshot = recordStatus(this.context, status);
     // The recorder reads pendingCommandName, which the therapy service then clears.
     this.runTask('recordSession', this.recorder.handleStatus(snapshot));
     this.therapy.handleStatus(snapshot);
     this.runTask('checkLevel', this.intensity.checkReportedLevel());
-    const hasSessionEnded = previousEndsAt !== null && previousEndsAt !== snapshot.endsAt;
-    if (hasSessionEnded) this.downloader.requestDownload();
+    const mayHaveEndedSession =
+      previous === null ||
+      pendingCommandName === 'stop' ||
+      (previous.endsAt !== null && previous.endsAt !== snapshot.endsAt);
+    if (mayHaveEndedSession) this.downloader.requestDownload();
   }
 
   private handleConnect(): void {
@@ -122,6 +125,8 @@ export class DeviceServices {
   }
 
   private handleBackground(): void {
+    // A suspended app would send a queued command when it resumes, possibly hours after the tap.
+    this.context.commandQueue.discardQueuedCommands();
     this.runTask('abortCalibration', this.calibration.abortCalibration('background'));
     this.connection.handleBackground();
   }

@@ -5,6 +5,7 @@ import {
   advanceSeconds,
   flushTasks,
   startDeviceServices,
+  startPairedDevice,
   startRunningDevice,
 } from '../../../test/support/startDevice';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../domain/timeUnits';
@@ -80,6 +81,18 @@ test('a download resumes by itself after a timeout', async () => {
   await advanceMinutes(3);
 
   expect(await readStoredRecords(phone, 'sleepNights')).toHaveLength(10);
+});
+
+test('a session that is stopped before any status reports it is downloaded', async () => {
+  const { device, phone, simulator } = await startPairedDevice();
+  simulator.injectFault('start', 'dropReplyAndStatus');
+  void device.therapy.startTherapy();
+  await advanceSeconds(1);
+
+  await device.therapy.stopTherapy();
+  await advanceSeconds(5);
+
+  expect(await readStoredRecords(phone, 'therapySessions')).toMatchObject([{ source: 'device' }]);
 });
 
 test('a completed session adds its minutes to the electrode', async () => {

@@ -1,4 +1,4 @@
-import { installFakeTime } from '../../../test/support/fakeTime';
+import { installFakeTime, setTime } from '../../../test/support/fakeTime';
 import {
   advanceMinutes,
   advanceSeconds,
@@ -102,6 +102,20 @@ describe('Start', () => {
     simulator.setInRange(false);
     simulator.setInRange(true);
     await advanceMinutes(1);
+
+    expect(simulator.listRequests('start')).toEqual([]);
+  });
+
+  test('is not sent after a suspension that interrupted it', async () => {
+    const { device, phone, simulator } = await startPairedDevice();
+    simulator.replyDelayMs = 1000;
+    void device.therapy.startTherapy();
+    await flushTasks();
+
+    phone.lifecycle.enterBackground();
+    setTime('2027-01-07T12:00:00-05:00');
+    phone.lifecycle.enterForeground();
+    await advanceSeconds(10);
 
     expect(simulator.listRequests('start')).toEqual([]);
   });
