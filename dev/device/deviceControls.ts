@@ -71,6 +71,9 @@ function createFaultControls(link: FakeDeviceLink): DevControl[] {
     controlCurrentUnit(link, 'Leave next command unanswered', (unit) =>
       unit.injectFault('anyCommand', 'ignore'),
     ),
+    controlCurrentUnit(link, 'Lose the reply to the next Start', (unit) =>
+      unit.injectFault('start', 'dropReplyAndStatus'),
+    ),
     controlAllUnits(link, 'Stop answering', (unit) => {
       unit.isAnswering = false;
     }),

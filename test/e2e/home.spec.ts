@@ -3,11 +3,21 @@ import { expect } from '@playwright/test';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 import { runWithDoubledType, setPhoneSize } from './support/screenChecks';
+import { COMMAND_TIMEOUT_MS } from '../../src/ports/DeviceLink';
 
 /** Waits until the press can no longer be taken for the second tap of a double tap. */
 async function pressSessionButton(app: AppDriver, name: string) {
   await app.page.waitForTimeout(600);
   await app.pressButton(name);
+}
+
+/** Keeps an unanswered request pending until the link is lost, so that its state can be inspected. */
+function disableCommandTimeout(app: AppDriver) {
+  return app.page.evaluate((timeoutMs) => {
+    const setNativeTimeout = window.setTimeout;
+    window.setTimeout = (handler, delayMs, ...handlerArguments) =>
+      delayMs === timeoutMs ? 0 : setNativeTimeout(handler, delayMs, ...handlerArguments);
+  }, COMMAND_TIMEOUT_MS);
 }
 
 test('a session by day', async ({ app, page }) => {
@@ -52,6 +62,46 @@ test('a session by day', async ({ app, page }) => {
   await pressSessionButton(app, 'Stop');
   await app.expectText('No session starts until you tap Start');
   await app.inspectScreen('home-stopped');
+});
+
+test('the states that wait for the device', async ({ app }) => {
+  await app.openWithHistory(0);
+  await app.expectText(/^Connected$/);
+  await disableCommandTimeout(app);
+
+  await app.runDevControl('Stop answering');
+  await pressSessionButton(app, 'Start');
+  await app.expectText(/^Starting$/);
+  await app.inspectScreen('home-starting');
+  await app.runDevControl('Out of range');
+  await app.expectText('Therapy did not start');
+
+  await app.runDevControl('Answer again');
+  await app.runDevControl('Back in range');
+  await app.expectText(/^Connected$/);
+  await app.runDevControl('Lose the reply to the next Start');
+  await pressSessionButton(app, 'Start');
+  await app.runDevControl('Out of range');
+  await app.expectText('Start not confirmed');
+  await app.inspectScreen('home-start-unconfirmed');
+
+  await app.runDevControl('Fill the log with 60 days');
+  await app.expectText(/^\d+ of \d+ records$/);
+  await app.runDevControl('Stop answering');
+  await app.inspectScreen('home-download');
+
+  await pressSessionButton(app, 'Stop');
+  await app.expectText(/^Stopping$/);
+  await app.inspectScreen('home-stopping');
+
+  await app.runDevControl('Device off');
+  await app.runDevControl('Bluetooth off');
+  await app.expectText('Turn on Bluetooth');
+  await app.inspectScreen('home-bluetooth-off');
+
+  await app.runDevControl('Bluetooth on');
+  await app.expectText(/^Connecting$/);
+  await app.inspectScreen('home-connecting');
 });
 
 test('the night modes', async ({ app }) => {

@@ -127,6 +127,7 @@ export class DeviceSimulator {
 
     const reply = this.runRequest(request);
     this.advanceToNow({ isStatusDropped: fault === 'dropReplyAndStatus' });
+    if (isCommand(request)) this.changeListeners.emit();
     return fault ? null : reply;
   }
 
@@ -151,10 +152,9 @@ export class DeviceSimulator {
     if (hasChanged && this.isConnected && !isStatusDropped) this.statusListeners.emit(status);
   }
 
-  private takeFault({ name }: SimulatorRequest): SimulatorFault | undefined {
-    const isCommand = name !== 'getStatus' && name !== 'readLog';
+  private takeFault(request: SimulatorRequest): SimulatorFault | undefined {
     const injected = this.faults.find(
-      ({ target }) => target === name || (target === 'anyCommand' && isCommand),
+      ({ target }) => target === request.name || (target === 'anyCommand' && isCommand(request)),
     );
     this.faults = this.faults.filter((entry) => entry !== injected);
     return injected?.fault;
@@ -168,7 +168,6 @@ export class DeviceSimulator {
       return { ok: true, code: 'OK' };
     }
     const rejectionCode = this.firmware.runCommand(request);
-    this.changeListeners.emit();
     return { ok: rejectionCode === null, code: rejectionCode ?? 'OK' };
   }
 
@@ -203,4 +202,8 @@ export class DeviceSimulator {
     const nowMs = this.clock.getNowMs();
     return createFactoryState(this.unit.serial, nowMs, this.clock.getUtcOffsetMinutes(nowMs));
   }
+}
+
+function isCommand({ name }: SimulatorRequest): boolean {
+  return name !== 'getStatus' && name !== 'readLog';
 }
