@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { DeviceLinkError, type LogPage } from '../../ports/DeviceLink';
 import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
@@ -5,6 +7,9 @@ import type { DeviceContext } from './deviceContext';
 import { getLastDownloadValue, getLogCursorValue } from './deviceValues';
 import type { ElectrodeService } from './ElectrodeService';
 import type { SessionRecorder } from './SessionRecorder';
+
+/** Each save rewrites a whole month of records, so pages are saved in batches. */
+const PAGES_PER_SAVE = 20;
 
 /** Copies the device's log of sessions and sleep nights to the phone, page by page. */
 export class LogDownloader {
@@ -42,7 +47,7 @@ export class LogDownloader {
       store.setState({ lastDownloadAt });
       this.isIncomplete = false;
     } catch (error) {
-      // The cursor is stored after each page, so the next download resumes.
+      // The cursor of the last page read is stored, so the next download resumes.
       if (!(error instanceof DeviceLinkError)) throw error;
     } finally {
       store.setState({ downloadProgress: null });
@@ -52,33 +57,43 @@ export class LogDownloader {
   /** Resolves to true if it reached the end of the log. */
   private async downloadPages(deviceId: string): Promise<boolean> {
     const { commandQueue, localValues, store } = this.context;
-    const cursorValue = getLogCursorValue(deviceId);
-    let cursor = await localValues.readValue(cursorValue);
+    const unsavedPages: LogPage[] = [];
+    let cursor = await localValues.readValue(getLogCursorValue(deviceId));
     let downloadedCount = 0;
 
-    for (;;) {
-      const page = await commandQueue.runRequest((link) => link.readLogPage(cursor));
-      if (!page || store.getState().paired?.device.id !== deviceId) return false;
-      await this.savePage(page, deviceId);
-      const hasAdvanced = page.nextCursor !== cursor;
-      if (hasAdvanced) await localValues.writeValue(cursorValue, page.nextCursor);
-      if (page.remainingCount === 0) return true;
-      if (!hasAdvanced) return false;
+    try {
+      for (;;) {
+        const page = await commandQueue.runRequest((link) => link.readLogPage(cursor));
+        if (!page || store.getState().paired?.device.id !== deviceId) return false;
+        const hasAdvanced = page.nextCursor !== cursor;
+        if (hasAdvanced) unsavedPages.push(page);
+        if (page.remainingCount === 0) return true;
+        if (!hasAdvanced) return false;
+        if (unsavedPages.length === PAGES_PER_SAVE)
+          await this.savePages(unsavedPages.splice(0), deviceId);
 
-      cursor = page.nextCursor;
-      downloadedCount += page.sessions.length + page.sleepNights.length + page.invalidCount;
-      store.setState({
-        downloadProgress: { downloadedCount, totalCount: downloadedCount + page.remainingCount },
-      });
+        cursor = page.nextCursor;
+        downloadedCount += page.sessions.length + page.sleepNights.length + page.invalidCount;
+        store.setState({
+          downloadProgress: { downloadedCount, totalCount: downloadedCount + page.remainingCount },
+        });
+      }
+    } finally {
+      await this.savePages(unsavedPages, deviceId);
     }
   }
 
   /** `updatedAt` derives from the entry, so that every phone stores an identical record. */
-  private async savePage(page: LogPage, deviceId: string): Promise<void> {
-    const { crashReporter, records } = this.context;
+  private async savePages(pages: readonly LogPage[], deviceId: string): Promise<void> {
+    const { crashReporter, localValues, records } = this.context;
+    const lastPage = pages.at(-1);
+    if (!lastPage) return;
+
+    const sessions = pages.flatMap((page) => page.sessions);
+    const nights = pages.flatMap((page) => page.sleepNights);
     await records.insertMissingRecords(
       'therapySessions',
-      page.sessions.map((session) => ({
+      sessions.map((session) => ({
         ...session,
         deviceId,
         source: 'device',
@@ -87,15 +102,18 @@ export class LogDownloader {
     );
     await records.insertMissingRecords(
       'sleepNights',
-      page.sleepNights.map((night) => ({
+      nights.map((night) => ({
         ...night,
         deviceId,
         updatedAt: Math.max(0, Date.parse(night.nightOf)),
       })),
     );
-    if (page.invalidCount > 0) {
+    await localValues.writeValue(getLogCursorValue(deviceId), lastPage.nextCursor);
+
+    const invalidCount = sum(pages, (page) => page.invalidCount);
+    if (invalidCount > 0) {
       crashReporter.reportError(
-        new Error(`Skipped ${page.invalidCount} invalid log entries`),
+        new Error(`Skipped ${invalidCount} invalid log entries`),
         'device.invalidLogEntry',
       );
     }
