@@ -48,9 +48,10 @@ export class CalibrationService {
 
     const isStopConfirmed = await this.sendStop();
     const sendCommand = this.context.commandQueue.createSender();
-    const outcome = await sendCommand(
-      { name: 'writeSettings', settings: { thresholdLevel, intensityOffset: 0 } },
-      () => isStopConfirmed,
+    const outcome = await sendCommand(() =>
+      isStopConfirmed
+        ? { name: 'writeSettings', settings: { thresholdLevel, intensityOffset: 0 } }
+        : null,
     );
     if (outcome.kind === 'confirmed' && (await this.saveSuccess(thresholdLevel))) {
       this.setState({ phase: 'succeeded', thresholdLevel });
@@ -96,7 +97,7 @@ export class CalibrationService {
 
   private async sendPulse(level: number, run: symbol, sendCommand: CommandSender): Promise<void> {
     if (level > MAX_LEVEL) return this.abortCalibration('noSensation');
-    const outcome = await sendCommand({ name: 'calibrateStep', level });
+    const outcome = await sendCommand(() => ({ name: 'calibrateStep', level }));
     if (this.currentRun !== run) return;
     if (outcome.kind === 'discarded') return this.abortCalibration('userStop');
     if (outcome.kind === 'rejected') return this.abortCalibration('rejected', outcome.code);

@@ -7,10 +7,8 @@ import { type DeviceStore, selectIsConnected } from '../../stores/deviceStore';
 /** `discarded` means that the command was never sent. */
 export type QueuedOutcome = CommandOutcome | { kind: 'discarded' };
 
-export type CommandSender = (
-  command: DeviceCommand,
-  isCurrent?: () => boolean,
-) => Promise<QueuedOutcome>;
+/** `buildCommand` runs when the command's turn comes, and returns null to discard it. */
+export type CommandSender = (buildCommand: () => DeviceCommand | null) => Promise<QueuedOutcome>;
 
 const USER_COMMAND_PRIORITY = 1;
 
@@ -30,14 +28,11 @@ export class CommandQueue {
    */
   createSender(): CommandSender {
     const generation = this.generation;
-    return (command, isCurrent = () => true) =>
-      this.mutex.runExclusive<QueuedOutcome>(
-        () =>
-          generation === this.generation && isCurrent()
-            ? this.sendCommand(command)
-            : { kind: 'discarded' },
-        USER_COMMAND_PRIORITY,
-      );
+    return (buildCommand) =>
+      this.mutex.runExclusive<QueuedOutcome>(() => {
+        const command = generation === this.generation ? buildCommand() : null;
+        return command ? this.sendCommand(command) : { kind: 'discarded' };
+      }, USER_COMMAND_PRIORITY);
   }
 
   /** Does not wait for the request in flight. The link writes in call order, so Stop runs last. */

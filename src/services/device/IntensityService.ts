@@ -5,8 +5,12 @@ import { isTherapyStopped } from '../../domain/statusSnapshot';
 import { computeTherapyLevel } from '../../domain/therapyLevel';
 import { getMinuteOfDay } from '../../domain/timeOfDay';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
-import { intensityOffsetSchema } from '../../schemas/therapySettings';
-import { selectIsConnected } from '../../stores/deviceStore';
+import { intensityOffsetSchema, therapyProgramSchema } from '../../schemas/therapySettings';
+import {
+  selectDeviceProgram,
+  selectIsConnected,
+  selectIsProgramPending,
+} from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
 import type { CommandSender, QueuedOutcome } from './CommandQueue';
 import type { ConnectionService } from './ConnectionService';
@@ -56,18 +60,23 @@ export class IntensityService {
     return this.mutex.runExclusive(() => this.saveChange({ offset: 0, cause: 'manual' }));
   }
 
-  /** Writes the stored threshold and offset, in order with the changes before and after it. */
-  writeStoredLevel(sendCommand: CommandSender): Promise<QueuedOutcome> {
+  /** Writes the stored level and program, in order with the changes before and after it. */
+  writeStoredSettings(sendCommand: CommandSender): Promise<QueuedOutcome> {
     return this.mutex.runExclusive(async () => {
       const { calibration, settings } =
         await this.context.pairedDeviceTracker.requirePairedDevice();
       if (!calibration) return { kind: 'discarded' };
-      return sendCommand({
-        name: 'writeSettings',
-        settings: {
-          thresholdLevel: calibration.thresholdLevel,
-          intensityOffset: settings.intensityOffset,
-        },
+      const level = {
+        thresholdLevel: calibration.thresholdLevel,
+        intensityOffset: settings.intensityOffset,
+      };
+      return sendCommand(() => {
+        // A pending program has its own write, whose confirmation clears the badge.
+        const state = this.context.store.getState();
+        const program = selectIsProgramPending(state)
+          ? null
+          : therapyProgramSchema.parse(selectDeviceProgram(state));
+        return { name: 'writeSettings', settings: { ...program, ...level } };
       });
     });
   }
@@ -94,8 +103,8 @@ export class IntensityService {
     sendCommand: CommandSender,
   ): Promise<QueuedOutcome> {
     const { offset } = change;
-    const outcome = await sendCommand({ name: 'setOffset', offset }, () =>
-      this.canSendOffset(offset),
+    const outcome = await sendCommand(() =>
+      this.canSendOffset(offset) ? { name: 'setOffset', offset } : null,
     );
     if (outcome.kind === 'discarded') return outcome;
     if (outcome.kind === 'confirmed') {

@@ -6,6 +6,7 @@ import {
   startPairedDevice,
   startRunningDevice,
 } from '../../../test/support/startDevice';
+import { DEFAULT_THERAPY_PROGRAM } from '../../domain/therapyDefaults';
 
 installFakeTime();
 
@@ -14,9 +15,34 @@ describe('Start', () => {
     const { simulator } = await startRunningDevice({ settings: { intensityOffset: 2 } });
 
     expect(simulator.receivedRequests.slice(-2)).toEqual([
-      { name: 'writeSettings', settings: { thresholdLevel: 40, intensityOffset: 2 } },
+      {
+        name: 'writeSettings',
+        settings: { ...DEFAULT_THERAPY_PROGRAM, thresholdLevel: 40, intensityOffset: 2 },
+      },
       { name: 'start' },
     ]);
+  });
+
+  test('restores the sleep mode of a unit that was reset', async () => {
+    const { device, simulator } = await startPairedDevice({
+      settings: { sleepMode: 'none', syncedToDevice: false },
+    });
+    simulator.resetToFactoryState();
+
+    await device.therapy.startTherapy();
+
+    expect(simulator.getState().settings.sleepMode).toBe('none');
+  });
+
+  test('does not undo an edit that is being written', async () => {
+    const { device, simulator } = await startPairedDevice();
+    simulator.replyDelayMs = 1000;
+    await device.settings.editSettings({ pattern: 'pulse' });
+
+    void device.therapy.startTherapy();
+    await advanceSeconds(10);
+
+    expect(simulator.getState().settings.pattern).toBe('pulse');
   });
 
   test('is not sent if the level could not be written', async () => {

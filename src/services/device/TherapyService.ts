@@ -42,7 +42,7 @@ export class TherapyService {
   async startTherapy(): Promise<StartBlock | null> {
     if (this.context.store.getState().pendingCommandName !== null) return null;
     const block = this.getStartBlock();
-    if (!block) await this.runCommand('start', () => this.sendLevelAndStart());
+    if (!block) await this.runCommand('start', () => this.sendSettingsAndStart());
     return block;
   }
 
@@ -72,17 +72,17 @@ export class TherapyService {
     }
   }
 
-  /** The level goes first, so that a reset unit or another phone cannot change its meaning. */
-  private async sendLevelAndStart(): Promise<QueuedOutcome> {
+  /** The settings go first, because a reset or another phone may have changed them. */
+  private async sendSettingsAndStart(): Promise<QueuedOutcome> {
     const { commandQueue, store } = this.context;
     const sendCommand = commandQueue.createSender();
-    const levelOutcome = await this.intensity.writeStoredLevel(sendCommand);
+    const settingsOutcome = await this.intensity.writeStoredSettings(sendCommand);
     // `start` is not sent, so its failure is certain even if the write is unconfirmed.
-    if ('code' in levelOutcome) return { kind: 'rejected', code: levelOutcome.code };
-    if (levelOutcome.kind === 'discarded') return levelOutcome;
+    if ('code' in settingsOutcome) return { kind: 'rejected', code: settingsOutcome.code };
+    if (settingsOutcome.kind === 'discarded') return settingsOutcome;
 
     const statusBefore = store.getState().status;
-    const outcome = await sendCommand({ name: 'start' });
+    const outcome = await sendCommand(() => ({ name: 'start' }));
     const mayHaveStarted = outcome.kind === 'confirmed' || outcome.kind === 'unconfirmed';
     if (mayHaveStarted && store.getState().status === statusBefore) {
       runInBackground(this.context, 'device.clearStatus', clearStatus(this.context));
