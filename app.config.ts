@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withNotificationIcon } from './plugins/withNotificationIcon';
 import { withUncappedLocationPermissions } from './plugins/withUncappedLocationPermissions';
 import { COLORS_BY_THEME } from './src/theme/tokens';
 
@@ -87,6 +88,6 @@ const config: ExpoConfig = {
   },
 };
 
-export default withAsyncStorageSize(withUncappedLocationPermissions(config), {
+export default withAsyncStorageSize(withUncappedLocationPermissions(withNotificationIcon(config)), {
   sizeMb: ASYNC_STORAGE_SIZE_MB,
 });

@@ -32,8 +32,8 @@ function buildNotification(dueDate: LocalDate): Notification {
     android: {
       channelId: CHANNEL_ID,
       category: AndroidCategory.REMINDER,
-      // Expo generates this resource from `android.adaptiveIcon.monochromeImage`.
-      smallIcon: 'ic_launcher_monochrome',
+      // plugins/withNotificationIcon.ts adds this resource.
+      smallIcon: 'ic_notification',
       color: COLORS_BY_THEME.light.primary,
       pressAction: { id: 'default' },
     },
