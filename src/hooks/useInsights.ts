@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useToday } from './useClockValue';
@@ -11,6 +12,7 @@ export function useInsights(): UseQueryResult<Insights> {
   return useQuery({
     queryKey: ['insights', today],
     queryFn: () => insights.getInsights(getHistoryRange(today)),
+    enabled: useIsFocused(),
     meta: { tables: ['severityEntries', 'therapySessions', 'weatherSnapshots'] },
   });
 }

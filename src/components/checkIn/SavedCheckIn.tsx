@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getText } from '../../locales';
 import { MAX_SCORE } from '../../schemas/severityEntry';
 import { AppText } from '../ui/AppText';
@@ -16,9 +17,7 @@ interface SavedCheckInProps {
 
 export function SavedCheckIn({ total, onDone, onEdit }: SavedCheckInProps): ReactElement {
   const title = getText('checkIn.saved.title');
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <MessageCard

@@ -50,11 +50,11 @@ export function ScoreCard({ control, name }: ScoreCardProps): ReactElement {
           onChange={onChange}
           onPreview={setPreviewScore}
         />
-        <View className="flex-row justify-between gap-4">
+        <View className="flex-row flex-wrap justify-between gap-x-4">
           <AppText variant="caption" color="textMuted" className="shrink">
             {getText(`checkIn.anchors.${name}.min`)}
           </AppText>
-          <AppText variant="caption" color="textMuted" className="shrink text-right">
+          <AppText variant="caption" color="textMuted" className="shrink grow text-right">
             {getText(`checkIn.anchors.${name}.max`)}
           </AppText>
         </View>

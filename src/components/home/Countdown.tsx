@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MS_PER_SECOND } from '../../domain/timeUnits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockValue } from '../../hooks/useClockValue';
 import { formatCountdown } from '../../locales/format';
 import type { ColorName } from '../../theme/tokens';
@@ -32,6 +33,7 @@ export function Countdown({
       Math.max(0, Math.ceil((deadline - clock.getNowMs()) / MS_PER_SECOND) * MS_PER_SECOND),
     { periodMs: MS_PER_SECOND, anchorMs: deadline },
   );
+  useAnnouncement(`${label}. ${detail}`);
   const text = formatCountdown(remainingMs);
   return (
     <ProgressRing size={RING_SIZE} fraction={remainingMs / totalMs} color={color}>

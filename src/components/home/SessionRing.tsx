@@ -6,6 +6,7 @@ import { getStateName, type StateName } from './stateName';
 import type { HomeState } from '../../domain/homeState';
 import { parseTimeHHmm, wrapMinuteOfDay } from '../../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getText } from '../../locales';
@@ -76,13 +77,18 @@ export function SessionRing({ state }: { state: HomeState }): ReactElement {
     );
   }
 
-  const name = getStateName(state) as StaticStateName;
+  return <StaticRing name={getStateName(state) as StaticStateName} />;
+}
+
+function StaticRing({ name }: { name: StaticStateName }): ReactElement {
+  const title = getText(`home.states.${name}.title`);
+  useAnnouncement(title);
   return (
     <ProgressRing size={RING_SIZE} fraction={0}>
-      <View accessible aria-live="polite" className="items-center gap-2 px-5">
+      <View accessible className="items-center gap-2 px-5">
         <IconCircle size={56} {...STATE_ICONS[name]} />
         <AppText variant="figure" className="text-center">
-          {getText(`home.states.${name}.title`)}
+          {title}
         </AppText>
       </View>
     </ProgressRing>

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useUserServices } from '../../contexts/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
 import { getText } from '../../locales';
 import type { TherapyProgram } from '../../schemas/therapySettings';
@@ -28,9 +29,7 @@ export function ConfirmationBar({ program }: { program: TherapyProgram }): React
   const title = getText(`therapySettings.confirmation.${confirmation.kind}.title`);
   const hasFailed = 'code' in confirmation;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View className="min-h-touch flex-row items-center gap-3">

@@ -1,13 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" className="flex-row items-center gap-1.5 px-1">

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_COLORS } from './tones';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getText } from '../../locales';
 
 interface NoticeProps {
@@ -32,10 +33,7 @@ export function Notice({
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'danger';
 
-  useEffect(() => {
-    // The alert role alone is not spoken by VoiceOver or TalkBack.
-    if (isAlert) AccessibilityInfo.announceForAccessibility(`${title ?? ''} ${message}`);
-  }, [isAlert, title, message]);
+  useAnnouncement(isAlert ? `${title ?? ''} ${message}` : null);
 
   return (
     <View
