@@ -4,13 +4,13 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 import { requireCommand } from '../../../scripts/prerequisites';
 
-/** Serves the dev entry on `port` and opens it in Chromium at phone size. */
+/** Serves the dev entry with `command` on `port`, and opens it in Chromium at phone size. */
 export function createPreviewConfig({
   port,
-  metroFlags = '',
+  command,
 }: {
   port: number;
-  metroFlags?: string;
+  command: string;
 }): PlaywrightTestConfig {
   return {
     testMatch: '*.spec.ts',
@@ -27,11 +27,11 @@ export function createPreviewConfig({
       launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? requireCommand('chromium') },
     },
     webServer: {
-      command: `expo start dev --localhost --port ${port} ${metroFlags}`,
+      command: `${command} --port ${port}`,
       cwd: path.resolve(__dirname, '../../..'),
-      url: `http://localhost:${port}/status`,
+      url: `http://localhost:${port}`,
       reuseExistingServer: !process.env.CI,
-      timeout: 180_000,
+      timeout: 300_000,
       env: { EXPO_UNSTABLE_HEADLESS: '1' },
     },
   };
