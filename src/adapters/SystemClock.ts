@@ -1,15 +1,20 @@
-import { getCalendars } from 'expo-localization';
+import { type Calendar, getCalendars } from 'expo-localization';
 
 import { computeUtcOffsetMinutes } from './timeZoneOffset';
 import type { Clock } from '../ports/Clock';
 
+/** Reading the calendar is a native call, and one render asks for it many times. */
+const CALENDAR_MAX_AGE_MS = 500;
+
 export class SystemClock implements Clock {
+  private cached: { calendar: Calendar; readAt: number } | null = null;
+
   getNowMs(): number {
     return Date.now();
   }
 
   getTimeZone(): string {
-    return getCalendars()[0].timeZone ?? 'UTC';
+    return this.getCalendar().timeZone ?? 'UTC';
   }
 
   getUtcOffsetMinutes(instantMs: number): number {
@@ -17,6 +22,14 @@ export class SystemClock implements Clock {
   }
 
   uses24HourClock(): boolean {
-    return getCalendars()[0].uses24hourClock ?? false;
+    return this.getCalendar().uses24hourClock ?? false;
+  }
+
+  private getCalendar(): Calendar {
+    const nowMs = Date.now();
+    if (!this.cached || Math.abs(nowMs - this.cached.readAt) > CALENDAR_MAX_AGE_MS) {
+      this.cached = { calendar: getCalendars()[0], readAt: nowMs };
+    }
+    return this.cached.calendar;
   }
 }

@@ -1,10 +1,11 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useDeviceState } from './useDeviceState';
 import { showSaveFailedToast } from '../components/ui/toast';
 import { useUserServices } from '../contexts/ServicesContext';
 import { isSameProgram } from '../domain/therapyProgram';
-import type { TherapyProgram } from '../schemas/therapySettings';
+import { type TherapyProgram, therapyProgramSchema } from '../schemas/therapySettings';
 import {
   selectDeviceProgram,
   selectIsConnected,
@@ -14,8 +15,6 @@ import {
 import type { EditableSettings, SettingsEdit } from '../stores/settingsEditStore';
 
 interface TherapySettingsEditor {
-  /** Includes edits that are still being saved. Null without a paired device. */
-  settings: EditableSettings | null;
   editSettings: (edit: SettingsEdit) => void;
   adjustGap: (deltaMinutes: number) => void;
 }
@@ -23,10 +22,24 @@ interface TherapySettingsEditor {
 type ProgramConfirmation =
   { kind: 'confirmed' | 'saving' | 'waiting' } | Extract<SettingsWrite, { code: string }>;
 
-export function useTherapySettings(): TherapySettingsEditor {
+/** Includes edits that are still being saved. Null without a paired device. */
+export function useTherapySettings(): EditableSettings | null {
+  const { editStore } = useUserServices().device.settings;
+  const unsavedEdit = useStore(editStore, (state) => state.unsavedEdit);
+  return useDeviceState(
+    useShallow(
+      ({ paired }) =>
+        paired && {
+          ...therapyProgramSchema.parse(paired.settings),
+          weatherAdjust: paired.settings.weatherAdjust,
+          ...unsavedEdit,
+        },
+    ),
+  );
+}
+
+export function useSettingsEditor(): TherapySettingsEditor {
   const { context, device } = useUserServices();
-  const stored = useDeviceState(({ paired }) => paired?.settings);
-  const unsavedEdit = useStore(device.settings.editStore, (state) => state.unsavedEdit);
 
   function handleSaveError(error: unknown): void {
     context.crashReporter.reportError(error, 'device.editSettings');
@@ -35,7 +48,6 @@ export function useTherapySettings(): TherapySettingsEditor {
 
   // useMutation calls its function asynchronously, too late for the render that the tap causes.
   return {
-    settings: stored ? { ...stored, ...unsavedEdit } : null,
     editSettings: (edit) => void device.settings.editSettings(edit).catch(handleSaveError),
     adjustGap: (deltaMinutes) =>
       void device.settings.adjustGap(deltaMinutes).catch(handleSaveError),

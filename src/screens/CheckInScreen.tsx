@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { CheckInEditor } from '../components/checkIn/CheckInEditor';
 import { useFirstOfferedDate, useHasDraft } from '../hooks/useCheckIn';
@@ -13,6 +13,7 @@ export function CheckInScreen({ navigation }: TabScreenProps<'CheckIn'>): ReactE
   const [previousDates, setPreviousDates] = useState({ today, firstOfferedDate });
   const [date, setDate] = useState(today);
   const hasDraft = useHasDraft(date);
+  const openHome = useCallback(() => navigation.navigate('Home'), [navigation]);
 
   // The tab returns to today at midnight and when it is left, unless its day has unsaved input.
   // At 04:00 it returns regardless, so that today's answers cannot replace an earlier day's entry.
@@ -22,7 +23,5 @@ export function CheckInScreen({ navigation }: TabScreenProps<'CheckIn'>): ReactE
   const shouldShowToday = hasOfferEnded || (!hasDraft && (isNewDay || !isFocused));
   if (shouldShowToday && date !== today) setDate(today);
 
-  return (
-    <CheckInEditor date={date} onSelectDate={setDate} onDone={() => navigation.navigate('Home')} />
-  );
+  return <CheckInEditor date={date} onSelectDate={setDate} onDone={openHome} />;
 }

@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmationBar } from '../components/therapySettings/ConfirmationBar';
-import { DayPreviewCard } from '../components/therapySettings/DayPreviewCard';
-import { DayPreviewTiles } from '../components/therapySettings/DayPreviewTiles';
-import { PatternCard } from '../components/therapySettings/PatternCard';
-import { SessionTimingCard } from '../components/therapySettings/SessionTimingCard';
-import { SleepModeCard } from '../components/therapySettings/SleepModeCard';
-import { WeatherAdjustmentCard } from '../components/therapySettings/WeatherAdjustmentCard';
+import { SettingsCards } from '../components/therapySettings/SettingsCards';
 import { Screen } from '../components/ui/Screen';
 import { useDeviceState } from '../hooks/useDeviceState';
 import { useTherapySettings } from '../hooks/useTherapySettings';
@@ -17,7 +12,7 @@ import { selectIsConnected } from '../stores/deviceStore';
 export function TherapySettingsScreen({
   navigation,
 }: StackScreenProps<'TherapySettings'>): ReactElement | null {
-  const { settings, editSettings, adjustGap } = useTherapySettings();
+  const settings = useTherapySettings();
   const isConnected = useDeviceState(selectIsConnected);
   if (!settings) return null;
 
@@ -28,15 +23,7 @@ export function TherapySettingsScreen({
       onBack={() => navigation.goBack()}
       footer={<ConfirmationBar program={settings} />}
     >
-      <PatternCard program={settings} onEdit={editSettings} />
-      <SleepModeCard program={settings} onEdit={editSettings} />
-      <DayPreviewCard program={settings} />
-      <SessionTimingCard program={settings} onEdit={editSettings} onAdjustGap={adjustGap} />
-      <DayPreviewTiles program={settings} />
-      <WeatherAdjustmentCard
-        isOn={settings.weatherAdjust}
-        onChange={(weatherAdjust) => editSettings({ weatherAdjust })}
-      />
+      <SettingsCards settings={settings} />
     </Screen>
   );
 }

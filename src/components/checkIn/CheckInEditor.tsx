@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 
 import { CheckInForm } from './CheckInForm';
 import { type DaySelection, LateNightDayChoice, OtherDayDraftNotice } from './DayChoices';
@@ -33,7 +33,7 @@ function formatSubtitle(date: LocalDate, today: LocalDate): string {
 }
 
 /** One day's check-in as a whole screen: its loading, form and success states. */
-export function CheckInEditor({
+export const CheckInEditor = memo(function CheckInEditor({
   date,
   onSelectDate,
   onBack,
@@ -112,4 +112,4 @@ export function CheckInEditor({
       )}
     </>
   );
-}
+});

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { InsightCard } from './InsightCard';
-import { MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
+import { type Insights, MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
 import { useInsights } from '../../hooks/useInsights';
 import { getText } from '../../locales';
 import { describeInsights } from '../../locales/describeInsights';
@@ -12,21 +12,27 @@ export function InsightCards(): ReactElement {
   const insightsQuery = useInsights();
   return (
     <QueryContent query={insightsQuery} loadingHeight={96}>
-      {(insights) =>
-        describeInsights(insights).map((description) => (
-          <InsightCard key={description.label} description={description}>
-            {insights.kind === 'insufficientData' && (
-              <ProgressBar
-                label={getText('insights.entryProgress', {
-                  entryCount: insights.entryCount,
-                  requiredCount: MIN_INSIGHT_ENTRY_COUNT,
-                })}
-                fraction={insights.entryCount / MIN_INSIGHT_ENTRY_COUNT}
-              />
-            )}
-          </InsightCard>
-        ))
-      }
+      {(insights) => <LoadedInsightCards insights={insights} />}
     </QueryContent>
   );
 }
+
+const LoadedInsightCards = memo(function LoadedInsightCards({
+  insights,
+}: {
+  insights: Insights;
+}): ReactElement[] {
+  return describeInsights(insights).map((description) => (
+    <InsightCard key={description.label} description={description}>
+      {insights.kind === 'insufficientData' && (
+        <ProgressBar
+          label={getText('insights.entryProgress', {
+            entryCount: insights.entryCount,
+            requiredCount: MIN_INSIGHT_ENTRY_COUNT,
+          })}
+          fraction={insights.entryCount / MIN_INSIGHT_ENTRY_COUNT}
+        />
+      )}
+    </InsightCard>
+  ));
+});

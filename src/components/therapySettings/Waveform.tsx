@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
@@ -27,7 +27,10 @@ interface WaveformProps {
   isSelected: boolean;
 }
 
-export function Waveform({ pattern, isSelected }: WaveformProps): ReactElement {
+export const Waveform = memo(function Waveform({
+  pattern,
+  isSelected,
+}: WaveformProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   // The standard bars move together; with a delay they would look modulated.
@@ -51,4 +54,4 @@ export function Waveform({ pattern, isSelected }: WaveformProps): ReactElement {
       ))}
     </View>
   );
-}
+});

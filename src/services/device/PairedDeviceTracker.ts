@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { PairedDevice } from '../../domain/deviceState';
 import { ListenerSet } from '../../ports/subscription';
@@ -21,8 +22,9 @@ export class PairedDeviceTracker {
   reloadPairedDevice(): Promise<PairedDevice | null> {
     return this.mutex.runExclusive(async () => {
       const paired = await readPairedDevice(this.context.records);
-      if (paired?.device.id === this.store.getState().paired?.device.id) {
-        this.store.setState({ paired });
+      const previous = this.store.getState().paired;
+      if (paired?.device.id === previous?.device.id) {
+        if (!shallow(paired, previous)) this.store.setState({ paired });
       } else {
         const storedState = paired && (await this.readStoredState(paired.device.id));
         this.store.setState({ ...this.store.getInitialState(), ...storedState, paired });
