@@ -30,7 +30,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', ['parent', 'index', 'sibling']],
+          groups: ['builtin', 'external', 'parent', ['index', 'sibling']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

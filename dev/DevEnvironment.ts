@@ -1,7 +1,8 @@
-import type { AppHost } from './AppHost';
 import type { EmulatorSuite } from '../scripts/emulatorSuites';
-import type { DevControlGroup } from './panel/DevControl';
 import type { Adapters } from '../src/ports/Adapters';
+
+import type { AppHost } from './AppHost';
+import type { DevControlGroup } from './panel/DevControl';
 
 export interface DevEnvironment extends Pick<Adapters, 'clock' | 'storage' | 'lifecycle'> {
   host: AppHost;

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import { AppHost } from './AppHost';
 import type { EmulatorSuite } from '../scripts/emulatorSuites';
+import { NetInfoNetworkMonitor } from '../src/adapters/NetInfoNetworkMonitor';
+import { showToast } from '../src/components/ui/toast';
 import { registerApp } from '../src/registerApp';
+
+import { AppHost } from './AppHost';
 import { createDeviceModule } from './modules/deviceModule';
 import { createFirebaseModule } from './modules/firebaseModule';
 import { createPhoneModule } from './modules/phoneModule';
@@ -12,8 +15,6 @@ import { createReminderModule } from './modules/reminderModule';
 import { createSharingModule } from './modules/sharingModule';
 import { createWeatherModule } from './modules/weatherModule';
 import { createDevPanel } from './panel/DevPanel';
-import { NetInfoNetworkMonitor } from '../src/adapters/NetInfoNetworkMonitor';
-import { showToast } from '../src/components/ui/toast';
 
 const host = new AppHost();
 const phone = createPhoneModule(AsyncStorage);

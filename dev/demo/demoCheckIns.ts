@@ -1,10 +1,11 @@
-import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
-import type { DemoSymptoms } from './demoSymptoms';
-import { SeededRandom } from './seededRandom';
 import { computeSeverityTotal } from '../../src/domain/checkIn';
 import { clampNumber } from '../../src/domain/numbers';
 import { getSeverityEntryId } from '../../src/domain/recordIds';
 import { MAX_SCORE, type SeverityEntry } from '../../src/schemas/severityEntry';
+
+import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
+import type { DemoSymptoms } from './demoSymptoms';
+import { SeededRandom } from './seededRandom';
 
 const SKIP_PROBABILITY = 0.1;
 

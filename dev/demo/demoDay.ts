@@ -1,10 +1,11 @@
-import { SeededRandom } from './seededRandom';
 import { computeUtcOffsetMinutes } from '../../src/adapters/timeZoneOffset';
 import { toDayNumber } from '../../src/domain/localDate';
 import { getDeviceId, getProfileId } from '../../src/domain/recordIds';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/timeUnits';
 import type { LocalDate } from '../../src/schemas/primitives';
 import { DEFAULT_UNIT } from '../../test/fakes/simulatedUnit';
+
+import { SeededRandom } from './seededRandom';
 
 export interface DemoUnit {
   serial: string;

@@ -1,6 +1,3 @@
-import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
-import type { DemoSymptoms } from './demoSymptoms';
-import { createDemoId, SeededRandom } from './seededRandom';
 import { clampNumber } from '../../src/domain/numbers';
 import { DEFAULT_THERAPY_PROGRAM } from '../../src/domain/therapyDefaults';
 import { computeTherapyLevel } from '../../src/domain/therapyLevel';
@@ -10,6 +7,10 @@ import { MAX_SCORE } from '../../src/schemas/severityEntry';
 import type { SleepNight } from '../../src/schemas/sleepNight';
 import type { EndReason, TherapySession } from '../../src/schemas/therapySession';
 import { simulateSleepNight } from '../../test/fakes/simulatedSleep';
+
+import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
+import type { DemoSymptoms } from './demoSymptoms';
+import { createDemoId, SeededRandom } from './seededRandom';
 
 const { sessionMinutes, nightEnd } = DEFAULT_THERAPY_PROGRAM;
 

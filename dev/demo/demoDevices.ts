@@ -1,8 +1,5 @@
 import { least, sort } from 'd3-array';
 
-import type { DemoUnit } from './demoDay';
-import type { RecordsByTable } from './demoHistory';
-import { createDemoId } from './seededRandom';
 import { estimateElectrodeLife, sumElectrodeMinutes } from '../../src/domain/electrodeLife';
 import { getDeviceId } from '../../src/domain/recordIds';
 import {
@@ -11,6 +8,10 @@ import {
 } from '../../src/domain/therapyDefaults';
 import type { Device } from '../../src/schemas/device';
 import type { TherapySession } from '../../src/schemas/therapySession';
+
+import type { DemoUnit } from './demoDay';
+import type { RecordsByTable } from './demoHistory';
+import { createDemoId } from './seededRandom';
 
 const TARGET_REMAINING_DAYS = 9;
 const MAX_ELECTRODE_SESSION_COUNT = 6;

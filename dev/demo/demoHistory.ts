@@ -1,11 +1,12 @@
+import { addDays } from '../../src/domain/localDate';
+import { isPressureDrop } from '../../src/domain/pressureDrop';
+import type { HistoryTableName, RecordByTable, TableName } from '../../src/schemas/tables';
+
 import { generateSeverityEntry } from './demoCheckIns';
 import { buildDemoDay, type DemoDay, type DemoTimeline } from './demoDay';
 import { generateSessions, generateSleepNight } from './demoDeviceLog';
 import { computeSymptoms } from './demoSymptoms';
 import { generateWeatherSnapshots } from './demoWeather';
-import { addDays } from '../../src/domain/localDate';
-import { isPressureDrop } from '../../src/domain/pressureDrop';
-import type { HistoryTableName, RecordByTable, TableName } from '../../src/schemas/tables';
 
 export type RecordsByTable<Name extends TableName = TableName> = {
   [T in Name]: RecordByTable[T][];

@@ -1,6 +1,5 @@
 import { extent, mean, pairs, rollup, sort } from 'd3-array';
 
-import { type DemoOptions, generateDemoRecords } from './demoRecords';
 import { estimateElectrodeLife, sumElectrodeMinutes } from '../../src/domain/electrodeLife';
 import { computeInsights } from '../../src/domain/insights';
 import { getLocalDate } from '../../src/domain/localDate';
@@ -9,6 +8,8 @@ import { sumTherapyMinutesByDate } from '../../src/domain/therapyMinutes';
 import { MS_PER_DAY } from '../../src/domain/timeUnits';
 import { SCHEMA_BY_TABLE, TABLE_NAMES } from '../../src/schemas/tables';
 import type { TherapySession } from '../../src/schemas/therapySession';
+
+import { type DemoOptions, generateDemoRecords } from './demoRecords';
 
 const NOW_MS = Date.parse('2027-01-07T09:41:00-06:00');
 const OPTIONS: DemoOptions = {

@@ -1,13 +1,14 @@
 import { range } from 'd3-array';
 
-import { CUSTOM_TAGS } from './demoCheckIns';
-import { buildDemoDay, CURRENT_UNIT, type DemoDay, getInstantMs } from './demoDay';
-import { type DemoPairing, generateDeviceRecords } from './demoDevices';
-import { generateDayRecords, type RecordsByTable } from './demoHistory';
 import { computeUtcOffsetMinutes } from '../../src/adapters/timeZoneOffset';
 import { addDays, getLocalDate, toDayNumber } from '../../src/domain/localDate';
 import { getProfileId, getTriggerTagId } from '../../src/domain/recordIds';
 import type { LocalDate } from '../../src/schemas/primitives';
+
+import { CUSTOM_TAGS } from './demoCheckIns';
+import { buildDemoDay, CURRENT_UNIT, type DemoDay, getInstantMs } from './demoDay';
+import { type DemoPairing, generateDeviceRecords } from './demoDevices';
+import { generateDayRecords, type RecordsByTable } from './demoHistory';
 
 const MINNEAPOLIS_ZIP_CODE = '55401';
 

@@ -1,11 +1,12 @@
 import { max, range } from 'd3-array';
 
-import type { DemoDay } from './demoDay';
-import { SeededRandom } from './seededRandom';
 import { HISTORY_DAY_COUNT } from '../../src/domain/historyRange';
 import { addDays } from '../../src/domain/localDate';
 import { clampNumber } from '../../src/domain/numbers';
 import type { LocalDate } from '../../src/schemas/primitives';
+
+import type { DemoDay } from './demoDay';
+import { SeededRandom } from './seededRandom';
 
 const INITIAL_SEVERITY = 5.2;
 const FINAL_SEVERITY = 3.4;

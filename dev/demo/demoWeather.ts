@@ -1,11 +1,12 @@
 import { range, sum } from 'd3-array';
 
-import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
-import { createDemoId, SeededRandom } from './seededRandom';
 import { toDayNumber } from '../../src/domain/localDate';
 import { clampNumber, roundToDecimals } from '../../src/domain/numbers';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../src/domain/timeUnits';
 import type { WeatherSnapshot } from '../../src/schemas/weatherSnapshot';
+
+import { type DemoDay, getInstantMs, isNearAnchor } from './demoDay';
+import { createDemoId, SeededRandom } from './seededRandom';
 
 // An `epochDay` is a day number with the local time of day as its fraction.
 

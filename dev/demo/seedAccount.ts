@@ -9,11 +9,12 @@ import {
   getFirestore,
 } from 'firebase-admin/firestore';
 
-import type { RecordsByTable } from './demoHistory';
-import { type DemoOptions, generateDemoRecords } from './demoRecords';
 import type { EmulatorSuite } from '../../scripts/emulatorSuites';
 import { localDateSchema, timestampSchema } from '../../src/schemas/primitives';
 import { TABLE_NAMES } from '../../src/schemas/tables';
+
+import type { RecordsByTable } from './demoHistory';
+import { type DemoOptions, generateDemoRecords } from './demoRecords';
 
 const BATCH_SIZE = 500;
 

@@ -1,6 +1,7 @@
+import { EMULATOR_SUITES } from '../../scripts/emulatorSuites';
+
 import { DEMO_ACCOUNT } from './demoAccount';
 import { seedAccount } from './seedAccount';
-import { EMULATOR_SUITES } from '../../scripts/emulatorSuites';
 
 const DEMO_DAY_COUNT = 800;
 

@@ -1,8 +1,9 @@
-import { appendPastLog, changeOffsetFromAnotherPhone, storeWornElectrode } from './deviceScenarios';
 import type { DeviceSimulator } from '../../test/fakes/DeviceSimulator';
 import type { FakeDeviceLink } from '../../test/fakes/FakeDeviceLink';
 import type { DevEnvironment } from '../DevEnvironment';
 import type { DevControl, DevControlGroup } from '../panel/DevControl';
+
+import { appendPastLog, changeOffsetFromAnotherPhone, storeWornElectrode } from './deviceScenarios';
 
 const BATTERY_PERCENTAGES = [8, 15, 80];
 const PAST_LOG_DAY_COUNT = 60;

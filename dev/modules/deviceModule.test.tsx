@@ -1,10 +1,11 @@
-import { createDeviceModule } from './deviceModule';
 import { FakePhone } from '../../test/fakes/FakePhone';
 import { DEFAULT_UNIT } from '../../test/fakes/simulatedUnit';
 import { TEST_NOW_MS } from '../../test/support/builders';
 import { installFakeTime, setTime } from '../../test/support/fakeTime';
 import { readStoredRecords, seedPairedUser } from '../../test/support/seedPhone';
 import { AppHost } from '../AppHost';
+
+import { createDeviceModule } from './deviceModule';
 
 installFakeTime();
 

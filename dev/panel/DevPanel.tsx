@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { COLORS_BY_THEME, MIN_TOUCH_SIZE } from '../../src/theme/tokens';
 import type { AppHost } from '../AppHost';
+
 import type { DevControl, DevControlGroup } from './DevControl';
 
 /** Wraps the app with a handle on the right edge that opens the controls. */

@@ -2,9 +2,10 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { ExpoDocumentSharer } from './ExpoDocumentSharer';
 import { installFakeTime } from '../../test/support/fakeTime';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
+
+import { ExpoDocumentSharer } from './ExpoDocumentSharer';
 
 // expo-file-system runs on the in-memory native module that it ships for Jest.
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));

@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 
-import { ExpoLocationProvider } from './ExpoLocationProvider';
 import { installFakeTime } from '../../test/support/fakeTime';
+
+import { ExpoLocationProvider } from './ExpoLocationProvider';
 
 jest.mock('expo-location');
 installFakeTime();

@@ -1,7 +1,8 @@
 import { getCalendars } from 'expo-localization';
 
-import { SystemClock } from './SystemClock';
 import { installFakeTime } from '../../test/support/fakeTime';
+
+import { SystemClock } from './SystemClock';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 installFakeTime();

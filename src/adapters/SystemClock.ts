@@ -1,7 +1,8 @@
 import { type Calendar, getCalendars } from 'expo-localization';
 
-import { computeUtcOffsetMinutes } from './timeZoneOffset';
 import type { Clock } from '../ports/Clock';
+
+import { computeUtcOffsetMinutes } from './timeZoneOffset';
 
 /** Reading the calendar is a native call, and one render asks for it many times. */
 const CALENDAR_MAX_AGE_MS = 500;

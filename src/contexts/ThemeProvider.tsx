@@ -4,11 +4,12 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAppServices } from './ServicesContext';
-import { ThemeContext } from './ThemeContext';
 import { ThemeScope } from '../components/ui/ThemeScope';
 import { runInBackground } from '../services/backgroundTask';
 import { COLORS_BY_THEME } from '../theme/tokens';
+
+import { useAppServices } from './ServicesContext';
+import { ThemeContext } from './ThemeContext';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useAppServices();

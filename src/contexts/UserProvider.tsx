@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 
-import { UserServicesContext } from './ServicesContext';
 import { createRecordQueryClient, invalidateOnRecordChanges } from '../hooks/recordQueryClient';
 import type { UserServices } from '../services/UserServices';
+
+import { UserServicesContext } from './ServicesContext';
 
 /** The query cache lives as long as this component, which is mounted anew for each user. */
 export function UserProvider({

@@ -1,5 +1,6 @@
-import { fromDayNumber } from './localDate';
 import type { LocalDate } from '../schemas/primitives';
+
+import { fromDayNumber } from './localDate';
 
 interface DayTotal {
   sum: number;

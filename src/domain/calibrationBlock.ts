@@ -1,5 +1,6 @@
-import { MIN_START_BATTERY_PCT } from './battery';
 import type { StatusSnapshot } from '../schemas/statusSnapshot';
+
+import { MIN_START_BATTERY_PCT } from './battery';
 
 export type CalibrationBlock = 'notConnected' | 'deviceOff' | 'lowBattery' | 'electrodeOff';
 

@@ -1,6 +1,7 @@
+import { buildSeverityEntry } from '../../test/support/builders';
+
 import { buildDraft, buildFormValues, computeSeverityTotal, isYesterdayOffered } from './checkIn';
 import { parseTimeHHmm } from './timeOfDay';
-import { buildSeverityEntry } from '../../test/support/builders';
 
 const storedValues = buildFormValues('2027-01-07', buildSeverityEntry({ triggerTags: ['Stress'] }));
 

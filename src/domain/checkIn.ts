@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
 
-import { MINUTES_PER_HOUR } from './timeUnits';
 import type { CheckInDraft, CheckInFormValues } from '../schemas/checkInForm';
 import type { LocalDate } from '../schemas/primitives';
 import { SCORE_NAMES, type SeverityEntry } from '../schemas/severityEntry';
+
+import { MINUTES_PER_HOUR } from './timeUnits';
 
 const YESTERDAY_OFFER_END_MINUTE = 4 * MINUTES_PER_HOUR;
 

@@ -1,9 +1,10 @@
-import { DailyTotals } from './DailyTotals';
-import { getLocalDayNumber } from './localDate';
-import type { ValuesByDate } from './trendSeries';
 import type { LocalDate } from '../schemas/primitives';
 import type { SleepNight } from '../schemas/sleepNight';
 import type { WeatherReading, WeatherSnapshot } from '../schemas/weatherSnapshot';
+
+import { DailyTotals } from './DailyTotals';
+import { getLocalDayNumber } from './localDate';
+import type { ValuesByDate } from './trendSeries';
 
 /** Of several records with the same `nightOf`, keeps the one with the most sleep. */
 export function selectLongestNights(nights: readonly SleepNight[]): SleepNight[] {

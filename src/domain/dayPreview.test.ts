@@ -1,12 +1,13 @@
 import { range } from 'd3-array';
 import fc from 'fast-check';
 
+import { createFactoryState, SimulatedFirmware } from '../../test/fakes/SimulatedFirmware';
+import type { TherapyProgram } from '../schemas/therapySettings';
+
 import { buildDayPreview, type DayPreview } from './dayPreview';
 import { DEFAULT_THERAPY_PROGRAM } from './therapyDefaults';
 import { parseTimeHHmm, toTimeHHmm, wrapMinuteOfDay } from './timeOfDay';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from './timeUnits';
-import { createFactoryState, SimulatedFirmware } from '../../test/fakes/SimulatedFirmware';
-import type { TherapyProgram } from '../schemas/therapySettings';
 
 function buildPreview(overrides: Partial<TherapyProgram> = {}) {
   return buildDayPreview({ ...DEFAULT_THERAPY_PROGRAM, ...overrides });

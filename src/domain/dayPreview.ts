@@ -1,10 +1,11 @@
 import { cross, range, sum } from 'd3-array';
 
+import type { TherapyProgram } from '../schemas/therapySettings';
+
 import { THERAPY_HOURS_PER_FULL_CHARGE } from './assumedDeviceValues';
 import { ELECTRODE_LIFE_DAYS, ELECTRODE_LIFE_MINUTES } from './electrodeLife';
 import { type MinuteSpan, parseTimeHHmm, wrapMinuteOfDay } from './timeOfDay';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './timeUnits';
-import type { TherapyProgram } from '../schemas/therapySettings';
 
 export interface DayPreview {
   nightSpans: MinuteSpan[];

@@ -1,4 +1,5 @@
 import { buildDevice, buildTherapySession, TEST_NOW_MS } from '../../test/support/builders';
+
 import { estimateElectrodeLife, sumElectrodeMinutes } from './electrodeLife';
 import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 

@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
 
-import { clampNumber } from './numbers';
-import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 import type { Device } from '../schemas/device';
 import type { TherapySession } from '../schemas/therapySession';
+
+import { clampNumber } from './numbers';
+import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 
 export const ELECTRODE_LIFE_DAYS = 14;
 export const ELECTRODE_LIFE_MINUTES = 1200;

@@ -1,5 +1,6 @@
-import { addDays } from './localDate';
 import type { DateRange, LocalDate } from '../schemas/primitives';
+
+import { addDays } from './localDate';
 
 export const HISTORY_DAY_COUNT = 730;
 

@@ -1,4 +1,5 @@
 import { buildStatusSnapshot } from '../../test/support/builders';
+
 import { deriveHomeState, isStopOffered } from './homeState';
 import { DEFAULT_THERAPY_PROGRAM } from './therapyDefaults';
 

@@ -1,10 +1,11 @@
+import type { StatusSnapshot } from '../schemas/statusSnapshot';
+import type { EndReason } from '../schemas/therapySession';
+import type { TherapyProgram } from '../schemas/therapySettings';
+
 import { MIN_START_BATTERY_PCT } from './battery';
 import type { CommandFailure, ConnectionState, SessionCommandName } from './deviceState';
 import { isInNightWindow } from './nightWindow';
 import { isTherapyStopped } from './statusSnapshot';
-import type { StatusSnapshot } from '../schemas/statusSnapshot';
-import type { EndReason } from '../schemas/therapySession';
-import type { TherapyProgram } from '../schemas/therapySettings';
 
 export type StopCause = Extract<EndReason, 'user_stop' | 'low_battery' | 'electrode_off'>;
 

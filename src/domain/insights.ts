@@ -1,12 +1,13 @@
 import { median, rollup, sort } from 'd3-array';
 
+import type { LocalDate } from '../schemas/primitives';
+import type { SeverityEntry } from '../schemas/severityEntry';
+import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
+
 import { compareGroups, type GroupComparison } from './groupComparison';
 import { getLocalDayNumber, toDayNumber } from './localDate';
 import { isPressureDrop } from './pressureDrop';
 import { getTagKey } from './tagLabel';
-import type { LocalDate } from '../schemas/primitives';
-import type { SeverityEntry } from '../schemas/severityEntry';
-import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
 
 export const MIN_INSIGHT_ENTRY_COUNT = 7;
 export const HIGH_SEVERITY_TOTAL = 7;

@@ -1,7 +1,8 @@
+import type { TherapyProgram } from '../schemas/therapySettings';
+
 import { isInNightWindow } from './nightWindow';
 import { computeLowNightLevel, computeTherapyLevel } from './therapyLevel';
 import { toTimeHHmm } from './timeOfDay';
-import type { TherapyProgram } from '../schemas/therapySettings';
 
 /** One gesture that raises the offset by more than this needs a confirmation. */
 const MAX_UNCONFIRMED_INCREASE = 3;

@@ -1,5 +1,6 @@
-import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 import type { DateRange, LocalDate } from '../schemas/primitives';
+
+import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 
 // A day number counts days from 1970-01-01. Only UTC methods of Date are used here, because
 // Hermes keeps the previous time zone in the local ones after the phone changes zone.

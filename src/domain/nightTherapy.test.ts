@@ -1,5 +1,6 @@
-import { summarizeNightTherapy } from './nightTherapy';
 import { buildTherapySession } from '../../test/support/builders';
+
+import { summarizeNightTherapy } from './nightTherapy';
 
 const NIGHT_OF = '2027-01-06';
 const DEFAULT_WINDOW = { nightStart: '22:00', nightEnd: '06:00' };

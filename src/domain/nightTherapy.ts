@@ -1,12 +1,13 @@
 import { sum } from 'd3-array';
 
+import type { LocalDate } from '../schemas/primitives';
+import type { TherapySession } from '../schemas/therapySession';
+
 import { addDays } from './localDate';
 import type { NightWindow } from './nightWindow';
 import { getSessionSpanOnDate } from './therapyMinutes';
 import { type MinuteSpan, parseTimeHHmm } from './timeOfDay';
 import { MINUTES_PER_DAY } from './timeUnits';
-import type { LocalDate } from '../schemas/primitives';
-import type { TherapySession } from '../schemas/therapySession';
 
 const NOON_MINUTE = 720;
 

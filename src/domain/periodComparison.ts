@@ -1,3 +1,5 @@
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
 import { compareDurations, type DurationChange } from './durationChange';
 import { addDays } from './localDate';
 import {
@@ -6,7 +8,6 @@ import {
   type TrendPoint,
   type ValuesByDate,
 } from './trendSeries';
-import type { DateRange, LocalDate } from '../schemas/primitives';
 
 const PERIOD_DAY_COUNT = 30;
 

@@ -1,10 +1,11 @@
-import { derivePressureBanner, type PressureBannerInputs } from './pressureBanner';
-import { MS_PER_HOUR } from './timeUnits';
 import {
   buildTherapySettings,
   buildWeatherSnapshot,
   TEST_NOW_MS,
 } from '../../test/support/builders';
+
+import { derivePressureBanner, type PressureBannerInputs } from './pressureBanner';
+import { MS_PER_HOUR } from './timeUnits';
 
 function deriveBanner(overrides: Partial<PressureBannerInputs> = {}) {
   return derivePressureBanner({

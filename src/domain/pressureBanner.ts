@@ -1,9 +1,10 @@
+import { MAX_INTENSITY_OFFSET, type TherapySettings } from '../schemas/therapySettings';
+import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
+
 import { roundToDecimals } from './numbers';
 import { isPressureDrop } from './pressureDrop';
 import { MS_PER_DAY, MS_PER_HOUR } from './timeUnits';
 import { classifyPressureChange } from './weatherConditions';
-import { MAX_INTENSITY_OFFSET, type TherapySettings } from '../schemas/therapySettings';
-import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
 
 const OFFSET_INCREASE = 2;
 const APPLY_SNAPSHOT_MAX_AGE_MS = 3 * MS_PER_HOUR;

@@ -1,5 +1,6 @@
-import { buildPressureSegments, getPressureAxisBounds } from './pressureSeries';
 import { buildWeatherSnapshot } from '../../test/support/builders';
+
+import { buildPressureSegments, getPressureAxisBounds } from './pressureSeries';
 
 function buildSegmentValues(pressureByTime: Record<string, number | null>) {
   const snapshots = Object.entries(pressureByTime).map(([localTime, pressureHpa]) =>

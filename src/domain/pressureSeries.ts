@@ -1,5 +1,6 @@
-import { getLocalDayNumber } from './localDate';
 import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
+
+import { getLocalDayNumber } from './localDate';
 
 export interface PressurePoint {
   observedAt: number;

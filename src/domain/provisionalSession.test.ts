@@ -1,4 +1,5 @@
 import { buildTherapySession, TEST_NOW_MS } from '../../test/support/builders';
+
 import { omitSupersededSessions } from './provisionalSession';
 import { MS_PER_MINUTE } from './timeUnits';
 

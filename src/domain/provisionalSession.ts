@@ -1,8 +1,9 @@
+import type { StatusSnapshot } from '../schemas/statusSnapshot';
+import type { EndReason, TherapySession } from '../schemas/therapySession';
+
 import { MIN_START_BATTERY_PCT } from './battery';
 import { clampNumber } from './numbers';
 import { MS_PER_MINUTE } from './timeUnits';
-import type { StatusSnapshot } from '../schemas/statusSnapshot';
-import type { EndReason, TherapySession } from '../schemas/therapySession';
 
 const OVERLAP_TOLERANCE_MS = 2 * MS_PER_MINUTE;
 const COMPLETION_TOLERANCE_MS = 5000;

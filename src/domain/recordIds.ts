@@ -1,7 +1,8 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { getTagKey } from './tagLabel';
 import type { LocalDate } from '../schemas/primitives';
+
+import { getTagKey } from './tagLabel';
 
 // Records that are unique by nature get a name-based id, so that two phones write one document.
 // The namespace and the name formats are part of the stored format and must not change.

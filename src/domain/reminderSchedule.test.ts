@@ -1,6 +1,7 @@
-import { listReminderOccurrences } from './reminderSchedule';
 import { FakeClock } from '../../test/fakes/FakeClock';
 import { installFakeTime, setTime } from '../../test/support/fakeTime';
+
+import { listReminderOccurrences } from './reminderSchedule';
 
 installFakeTime();
 

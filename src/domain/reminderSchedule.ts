@@ -1,7 +1,8 @@
+import type { LocalDate } from '../schemas/primitives';
+
 import { addDays, getLocalDate, toDayNumber } from './localDate';
 import { parseTimeHHmm } from './timeOfDay';
 import { MS_PER_DAY, MS_PER_MINUTE } from './timeUnits';
-import type { LocalDate } from '../schemas/primitives';
 
 export const DEFAULT_REMINDER_TIME = '20:00';
 

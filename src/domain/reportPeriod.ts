@@ -1,10 +1,11 @@
 import { UTCDateMini } from '@date-fns/utc';
 import { subMonths } from 'date-fns/subMonths';
 
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
 import { getHistoryRange } from './historyRange';
 import { addDays, getLocalDate } from './localDate';
 import type { TrendInterval } from './trendSeries';
-import type { DateRange, LocalDate } from '../schemas/primitives';
 
 export const REPORT_MONTH_COUNTS = [1, 3, 6, 12, 24] as const;
 export type ReportMonthCount = (typeof REPORT_MONTH_COUNTS)[number];

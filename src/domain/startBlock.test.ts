@@ -1,4 +1,5 @@
 import { buildStatusSnapshot } from '../../test/support/builders';
+
 import { findStartBlock } from './startBlock';
 import { DEFAULT_THERAPY_PROGRAM } from './therapyDefaults';
 

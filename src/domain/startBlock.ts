@@ -1,7 +1,8 @@
-import { MIN_START_BATTERY_PCT } from './battery';
-import { isInNightWindow } from './nightWindow';
 import type { StatusSnapshot } from '../schemas/statusSnapshot';
 import type { TherapyProgram } from '../schemas/therapySettings';
+
+import { MIN_START_BATTERY_PCT } from './battery';
+import { isInNightWindow } from './nightWindow';
 
 export type StartBlock =
   | 'notConnected'

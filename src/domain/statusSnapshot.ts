@@ -1,6 +1,7 @@
-import { MS_PER_SECOND } from './timeUnits';
 import type { DeviceStatus } from '../schemas/deviceProtocol';
 import type { StatusSnapshot } from '../schemas/statusSnapshot';
+
+import { MS_PER_SECOND } from './timeUnits';
 
 /** A status has whole seconds and arrives late, so smaller shifts of a deadline are noise. */
 const DEADLINE_JITTER_MS = 2000;

@@ -1,9 +1,10 @@
 import { sort } from 'd3-array';
 
-import { getTriggerTagId } from './recordIds';
-import { getTagKey } from './tagLabel';
 import type { Deletion } from '../schemas/deletion';
 import type { TriggerTag } from '../schemas/triggerTag';
+
+import { getTriggerTagId } from './recordIds';
+import { getTagKey } from './tagLabel';
 
 // Starter tags are never stored, so a new phone has no defaults to write over the cloud's data.
 // Removing one stores only its deletion record, whose id derives from the label.

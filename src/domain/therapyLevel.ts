@@ -1,6 +1,7 @@
+import { MAX_LEVEL, MIN_LEVEL } from '../schemas/primitives';
+
 import { LOW_NIGHT_LEVEL_PCT } from './assumedDeviceValues';
 import { clampNumber } from './numbers';
-import { MAX_LEVEL, MIN_LEVEL } from '../schemas/primitives';
 
 /** `thresholdLevel` × 1.3 + `intensityOffset` × 2, rounded half up and clamped to 1..100. */
 export function computeTherapyLevel(thresholdLevel: number, intensityOffset: number): number {

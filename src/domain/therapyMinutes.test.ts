@@ -1,5 +1,6 @@
-import { getSessionSpanOnDate, sumTherapyMinutesByDate } from './therapyMinutes';
 import { buildTherapySession } from '../../test/support/builders';
+
+import { getSessionSpanOnDate, sumTherapyMinutesByDate } from './therapyMinutes';
 
 function buildSessionAt(isoTime: string, actualMinutes = 60) {
   const startedAt = Date.parse(isoTime);

@@ -1,13 +1,14 @@
 import { max, min } from 'd3-array';
 
+import type { DateRange, LocalDate } from '../schemas/primitives';
+import type { TherapySession } from '../schemas/therapySession';
+
 import { DailyTotals } from './DailyTotals';
 import { fromDayNumber, isInDateRange, toDayNumber } from './localDate';
 import { clampNumber } from './numbers';
 import type { MinuteSpan } from './timeOfDay';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from './timeUnits';
 import { listDatesInRange, type ValuesByDate } from './trendSeries';
-import type { DateRange, LocalDate } from '../schemas/primitives';
-import type { TherapySession } from '../schemas/therapySession';
 
 /** Splits each session at its own local midnight. A date without a session has no key. */
 export function sumTherapyMinutesByDate(

@@ -1,5 +1,6 @@
-import { summarizeTherapyUse } from './therapyUse';
 import { buildTherapySession } from '../../test/support/builders';
+
+import { summarizeTherapyUse } from './therapyUse';
 
 const RANGE = { startDate: '2027-01-01', endDate: '2027-01-07' };
 

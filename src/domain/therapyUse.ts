@@ -1,9 +1,10 @@
 import { sum } from 'd3-array';
 
-import { getLocalDayNumber, isInDateRange, toDayNumber } from './localDate';
-import { sumTherapyMinutesByDate } from './therapyMinutes';
 import type { DateRange } from '../schemas/primitives';
 import type { TherapySession } from '../schemas/therapySession';
+
+import { getLocalDayNumber, isInDateRange, toDayNumber } from './localDate';
+import { sumTherapyMinutesByDate } from './therapyMinutes';
 
 export interface TherapyUse {
   treatedDayCount: number;

@@ -1,5 +1,6 @@
-import type { TrendInterval, TrendPoint } from './trendSeries';
 import type { LocalDate } from '../schemas/primitives';
+
+import type { TrendInterval, TrendPoint } from './trendSeries';
 
 export type TrendListItem =
   | { kind: 'month' | 'year'; date: LocalDate }

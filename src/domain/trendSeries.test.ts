@@ -1,6 +1,8 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 
+import { buildTherapySession } from '../../test/support/builders';
+
 import { addDays, fromDayNumber } from './localDate';
 import { sumTherapyMinutesByDate } from './therapyMinutes';
 import {
@@ -13,7 +15,6 @@ import {
   type TrendInterval,
 } from './trendSeries';
 import { getPointTotal } from './trendSummary';
-import { buildTherapySession } from '../../test/support/builders';
 
 const todayArbitrary = fc.integer({ min: 19_000, max: 23_000 }).map(fromDayNumber);
 

@@ -1,8 +1,9 @@
 import { range as listIntegers } from 'd3-array';
 
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
 import { getHistoryRange } from './historyRange';
 import { getMonthStart, getWeekdayIndex, toDayNumber } from './localDate';
-import type { DateRange, LocalDate } from '../schemas/primitives';
 
 /** From the finest to the coarsest. */
 export const TREND_INTERVALS = ['day', 'week', 'month', 'quarter'] as const;

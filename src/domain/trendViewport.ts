@@ -1,5 +1,7 @@
 import { bisector, least } from 'd3-array';
 
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
 import { fromDayNumber, isInDateRange, toDayNumber } from './localDate';
 import { clampNumber } from './numbers';
 import {
@@ -8,7 +10,6 @@ import {
   type TrendPoint,
   type ValuesByDate,
 } from './trendSeries';
-import type { DateRange, LocalDate } from '../schemas/primitives';
 
 /** Held as dates, not indexes, so that it survives a change of metric, interval or today. */
 export interface TrendPosition {

@@ -1,5 +1,6 @@
-import { computeUsualSleep } from './usualSleep';
 import { buildSleepNight } from '../../test/support/builders';
+
+import { computeUsualSleep } from './usualSleep';
 
 function buildNights(minutesByNight: Record<string, number>) {
   return Object.entries(minutesByNight).map(([nightOf, totalSleepMin]) =>

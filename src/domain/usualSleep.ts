@@ -1,8 +1,9 @@
 import { median } from 'd3-array';
 
-import { addDays, isInDateRange } from './localDate';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 import { SLEEP_DIMENSIONS, type SleepDimension, type SleepNight } from '../schemas/sleepNight';
+
+import { addDays, isInDateRange } from './localDate';
 
 export const USUAL_NIGHT_COUNT = 30;
 export const MIN_USUAL_NIGHT_COUNT = 3;

@@ -1,5 +1,6 @@
-import { MS_PER_HOUR } from './timeUnits';
 import type { WeatherFetch, WeatherLocation } from '../schemas/weatherFetch';
+
+import { MS_PER_HOUR } from './timeUnits';
 
 export const MIN_FETCH_INTERVAL_MS = MS_PER_HOUR;
 

@@ -1,10 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query';
 
-import { createRecordQueryClient, invalidateOnRecordChanges } from './recordQueryClient';
 import { FakePhone } from '../../test/fakes/FakePhone';
 import { buildCalibration, buildDevice, TEST_UID } from '../../test/support/builders';
 import { installFakeTime } from '../../test/support/fakeTime';
 import { createUserContext } from '../services/userContext';
+
+import { createRecordQueryClient, invalidateOnRecordChanges } from './recordQueryClient';
 
 installFakeTime();
 

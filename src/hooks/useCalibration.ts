@@ -3,7 +3,6 @@ import { useCallback, useLayoutEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useDeviceState } from './useDeviceState';
 import { showToast } from '../components/ui/toast';
 import { useUserServices } from '../contexts/ServicesContext';
 import { type CalibrationBlock, findCalibrationBlock } from '../domain/calibrationBlock';
@@ -12,6 +11,8 @@ import { runInBackground } from '../services/backgroundTask';
 import type { CalibrationService } from '../services/device/CalibrationService';
 import type { CalibrationState } from '../stores/calibrationStore';
 import { selectLiveStatus } from '../stores/deviceStore';
+
+import { useDeviceState } from './useDeviceState';
 
 export interface CalibrationControls {
   state: CalibrationState;

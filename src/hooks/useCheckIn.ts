@@ -1,13 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useClockValue } from './useClockValue';
 import { useUserServices } from '../contexts/ServicesContext';
 import { isYesterdayOffered } from '../domain/checkIn';
 import { addDays } from '../domain/localDate';
 import type { LocalDate } from '../schemas/primitives';
 import type { SeverityEntry } from '../schemas/severityEntry';
 import { getCurrentMinuteOfDay, getToday } from '../services/currentTime';
+
+import { useClockValue } from './useClockValue';
 
 /** Once this has data, the stored drafts have been restored too. */
 export function useCheckInEntry(date: LocalDate): UseQueryResult<SeverityEntry | null> {

@@ -3,7 +3,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { useToday } from './useClockValue';
 import { useUserServices } from '../contexts/ServicesContext';
 import { buildDraft, buildFormValues } from '../domain/checkIn';
 import {
@@ -13,6 +12,8 @@ import {
 } from '../schemas/checkInForm';
 import type { LocalDate } from '../schemas/primitives';
 import type { SeverityEntry } from '../schemas/severityEntry';
+
+import { useToday } from './useClockValue';
 
 export type CheckInFormApi = UseFormReturn<CheckInFormValues, unknown, ValidCheckIn>;
 export type CheckInControl = Control<CheckInFormValues, unknown, ValidCheckIn>;

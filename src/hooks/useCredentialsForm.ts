@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useAccountEmail } from './useAccountState';
 import { useAppServices } from '../contexts/ServicesContext';
 import { type AuthError, toAuthError } from '../ports/AuthClient';
 import {
@@ -11,6 +10,8 @@ import {
   CREDENTIALS_SCHEMA_BY_MODE,
   type CredentialsMode,
 } from '../schemas/credentials';
+
+import { useAccountEmail } from './useAccountState';
 
 interface CredentialsForm {
   control: Control<Credentials>;

@@ -1,7 +1,8 @@
-import { useCurrentMinuteMs } from './useClockValue';
-import { useDeviceState } from './useDeviceState';
 import { type ElectrodeLife, estimateElectrodeLife } from '../domain/electrodeLife';
 import { selectDeviceProgram } from '../stores/deviceStore';
+
+import { useCurrentMinuteMs } from './useClockValue';
+import { useDeviceState } from './useDeviceState';
 
 export function useBatteryPct(): number {
   return useDeviceState(

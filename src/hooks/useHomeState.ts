@@ -1,14 +1,15 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useClockValue, useToday } from './useClockValue';
-import { useDeviceState } from './useDeviceState';
-import { useSessionsOnDate } from './useSessionsOnDate';
 import { deriveHomeState, type HomeState, isStopOffered } from '../domain/homeState';
 import { getDeadline } from '../domain/statusSnapshot';
 import { toTimeHHmm } from '../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
 import { getCurrentMinuteOfDay } from '../services/currentTime';
 import { selectDeviceProgram } from '../stores/deviceStore';
+
+import { useClockValue, useToday } from './useClockValue';
+import { useDeviceState } from './useDeviceState';
+import { useSessionsOnDate } from './useSessionsOnDate';
 
 export function useCurrentTimeHHmm(): string {
   return useClockValue((clock) => toTimeHHmm(getCurrentMinuteOfDay(clock)));

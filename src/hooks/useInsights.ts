@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useToday } from './useClockValue';
 import { useUserServices } from '../contexts/ServicesContext';
 import { getHistoryRange } from '../domain/historyRange';
 import type { Insights } from '../domain/insights';
+
+import { useToday } from './useClockValue';
 
 export function useInsights(): UseQueryResult<Insights> {
   const { insights } = useUserServices();

@@ -1,8 +1,9 @@
-import { useClockValue } from './useClockValue';
 import { useTheme } from '../contexts/ThemeContext';
 import { getPartOfDay, type PartOfDay } from '../domain/partOfDay';
 import { getCurrentMinuteOfDay } from '../services/currentTime';
 import { LANDSCAPE_PALETTES, type LandscapeName, type ThemeName } from '../theme/tokens';
+
+import { useClockValue } from './useClockValue';
 
 /** The dark theme never shows a bright sky. */
 const LANDSCAPE_NAMES: Record<ThemeName, Record<PartOfDay, LandscapeName>> = {

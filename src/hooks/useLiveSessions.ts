@@ -1,6 +1,7 @@
-import { useCurrentMinuteMs } from './useClockValue';
 import { getElapsedMinutes } from '../domain/provisionalSession';
 import type { TherapySession } from '../schemas/therapySession';
+
+import { useCurrentMinuteMs } from './useClockValue';
 
 /** `sessions`, with the `actualMinutes` of a running one updated every minute. */
 export function useLiveSessions(sessions: readonly TherapySession[]): TherapySession[] {

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getMetricHistoryQuery, type MetricHistory } from './metricHistoryQuery';
-import { useDeviceState } from './useDeviceState';
 import { useUserServices } from '../contexts/ServicesContext';
 import type { MetricId } from '../domain/metrics';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
 import type { LocalDate } from '../schemas/primitives';
+
+import { getMetricHistoryQuery, type MetricHistory } from './metricHistoryQuery';
+import { useDeviceState } from './useDeviceState';
 
 /** A running session gains minutes without a write that would invalidate the query. */
 const RUNNING_SESSION_OPTIONS = { staleTime: 0, refetchInterval: MS_PER_MINUTE };

@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDeviceState } from './useDeviceState';
 import { showSaveFailedToast } from '../components/ui/toast';
 import { useUserServices } from '../contexts/ServicesContext';
 import { isSameProgram } from '../domain/therapyProgram';
@@ -13,6 +12,8 @@ import {
   type SettingsWrite,
 } from '../stores/deviceStore';
 import type { EditableSettings, SettingsEdit } from '../stores/settingsEditStore';
+
+import { useDeviceState } from './useDeviceState';
 
 interface TherapySettingsEditor {
   editSettings: (edit: SettingsEdit) => void;

@@ -1,9 +1,10 @@
-import { useToday } from './useClockValue';
 import { useAppServices } from '../contexts/ServicesContext';
 import { getLocalDate } from '../domain/localDate';
 import { getMinuteOfDay, parseTimeHHmm } from '../domain/timeOfDay';
 import { getText } from '../locales';
 import { formatDate, formatTimeOfDay } from '../locales/format';
+
+import { useToday } from './useClockValue';
 
 export interface TimeFormat {
   /** `utcOffsetMinutes` defaults to the phone's offset at that instant. */

@@ -1,9 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { MetricHistory } from './metricHistoryQuery';
-import { useToday } from './useClockValue';
-import { useMetricHistory } from './useMetricHistory';
 import type { MetricId } from '../domain/metrics';
 import { buildMetricSeries, type MetricSeries } from '../domain/metricSeries';
 import type { TrendInterval, TrendPoint } from '../domain/trendSeries';
@@ -16,6 +13,10 @@ import {
   zoomToRange,
 } from '../domain/trendViewport';
 import type { DateRange, LocalDate } from '../schemas/primitives';
+
+import type { MetricHistory } from './metricHistoryQuery';
+import { useToday } from './useClockValue';
+import { useMetricHistory } from './useMetricHistory';
 
 interface MetricSelection {
   metricId: MetricId;

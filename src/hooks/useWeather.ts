@@ -1,13 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useCurrentMinuteMs, useToday } from './useClockValue';
-import { useDeviceState } from './useDeviceState';
 import { useUserServices } from '../contexts/ServicesContext';
 import { derivePressureBanner, type PressureBannerState } from '../domain/pressureBanner';
 import type { WeatherSnapshot } from '../schemas/weatherSnapshot';
 import { selectIsConnected } from '../stores/deviceStore';
 import type { WeatherState } from '../stores/weatherStore';
+
+import { useCurrentMinuteMs, useToday } from './useClockValue';
+import { useDeviceState } from './useDeviceState';
 
 export function useWeatherState<Selection>(
   selector: (state: WeatherState) => Selection,

@@ -1,5 +1,3 @@
-import { getText } from '.';
-import { formatNumber, formatPercent } from './format';
 import { type GroupComparison, MIN_GROUP_SIZE } from '../domain/groupComparison';
 import {
   HIGH_SEVERITY_TOTAL,
@@ -8,6 +6,9 @@ import {
   type TagInsight,
 } from '../domain/insights';
 import { MAX_SCORE } from '../schemas/severityEntry';
+
+import { getText } from '.';
+import { formatNumber, formatPercent } from './format';
 
 const INSIGHT_NAMES = ['therapy', 'pressure', 'tags'] as const;
 const THRESHOLDS = { minGroupSize: MIN_GROUP_SIZE, highTotal: HIGH_SEVERITY_TOTAL };

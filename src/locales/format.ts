@@ -1,10 +1,11 @@
 import { UTCDateMini } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
-import { getText } from '.';
 import { roundToDecimals } from '../domain/numbers';
 import { MINUTES_PER_HOUR, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../domain/timeUnits';
 import type { LocalDate } from '../schemas/primitives';
+
+import { getText } from '.';
 
 const MINUS_SIGN = '−';
 

@@ -1,8 +1,9 @@
-import { getText } from '.';
-import { formatDuration, formatNumber, formatPercent, formatSignedNumber } from './format';
 import { type MetricId, METRICS, type MetricUnit, toFahrenheit } from '../domain/metrics';
 import { roundToDecimals } from '../domain/numbers';
 import { MAX_SCORE } from '../schemas/severityEntry';
+
+import { getText } from '.';
+import { formatDuration, formatNumber, formatPercent, formatSignedNumber } from './format';
 
 /** The figure, then the words that may be set in smaller type: `4.6` and `of 10`. */
 type ValueParts = [figure: string, suffix?: string];

@@ -1,3 +1,12 @@
+import { addDays, getMonthStart, toDayNumber } from '../domain/localDate';
+import { type MetricId, METRICS } from '../domain/metrics';
+import type { MetricSeries } from '../domain/metricSeries';
+import type { TrendInterval, TrendPoint } from '../domain/trendSeries';
+import { getPointTotal } from '../domain/trendSummary';
+import { FINER_INTERVALS } from '../domain/trendViewport';
+import { MAX_MINUTE_AXIS_VALUE } from '../domain/valueAxis';
+import type { DateRange, LocalDate } from '../schemas/primitives';
+
 import { getText } from '.';
 import {
   formatDate,
@@ -7,14 +16,6 @@ import {
   formatSignedNumber,
 } from './format';
 import { formatMetricValue } from './formatMetric';
-import { addDays, getMonthStart, toDayNumber } from '../domain/localDate';
-import { type MetricId, METRICS } from '../domain/metrics';
-import type { MetricSeries } from '../domain/metricSeries';
-import type { TrendInterval, TrendPoint } from '../domain/trendSeries';
-import { getPointTotal } from '../domain/trendSummary';
-import { FINER_INTERVALS } from '../domain/trendViewport';
-import { MAX_MINUTE_AXIS_VALUE } from '../domain/valueAxis';
-import type { DateRange, LocalDate } from '../schemas/primitives';
 
 /** A date this recent is unambiguous without its year. */
 const RECENT_DAY_COUNT = 180;

@@ -2,13 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { SignedInNavigator } from './SignedInNavigator';
-import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 import { useAppServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { UserProvider } from '../contexts/UserProvider';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
+
+import { SignedInNavigator } from './SignedInNavigator';
+import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
 
 export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const userServices = useStore(useAppServices().account.store, (state) => state.userServices);

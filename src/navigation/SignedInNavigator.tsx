@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
-import { TabNavigator } from './TabNavigator';
-import { useSetupStep } from './useSetupStep';
 import { AcceptDisclaimerScreen } from '../screens/AcceptDisclaimerScreen';
 import { AccountScreen } from '../screens/AccountScreen';
 import { CalibrationScreen } from '../screens/CalibrationScreen';
@@ -14,6 +11,10 @@ import { ReportScreen } from '../screens/ReportScreen';
 import { RestoreScreen } from '../screens/RestoreScreen';
 import { SleepNightScreen } from '../screens/SleepNightScreen';
 import { TherapySettingsScreen } from '../screens/TherapySettingsScreen';
+
+import { Stack, STACK_SCREEN_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
+import { useSetupStep } from './useSetupStep';
 
 export function SignedInNavigator(): ReactElement | null {
   const step = useSetupStep();

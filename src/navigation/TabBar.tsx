@@ -9,6 +9,7 @@ import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { getText } from '../locales';
+
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {

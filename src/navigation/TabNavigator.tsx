@@ -1,14 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
-import { useReminderNavigation } from './useReminderNavigation';
 import { CheckInScreen } from '../screens/CheckInScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
 import { WeatherScreen } from '../screens/WeatherScreen';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,4 +1,3 @@
-import type { Unsubscribe } from './subscription';
 import type {
   BluetoothState,
   CommandOutcome,
@@ -8,6 +7,8 @@ import type {
   LoggedSession,
   LoggedSleepNight,
 } from '../schemas/deviceProtocol';
+
+import type { Unsubscribe } from './subscription';
 
 export const COMMAND_TIMEOUT_MS = 5000;
 

@@ -1,5 +1,6 @@
-import type { Unsubscribe } from './subscription';
 import type { LocalDate } from '../schemas/primitives';
+
+import type { Unsubscribe } from './subscription';
 
 /** The daily check-in reminder, as local notifications. */
 export interface Notifier {

@@ -1,6 +1,7 @@
-import { QUARANTINE_KEY_PREFIX } from './storageKeys';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
 import { ListenerSet } from '../ports/subscription';
+
+import { QUARANTINE_KEY_PREFIX } from './storageKeys';
 
 interface JsonStoreOptions {
   keyPrefix: string;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { MemoryStorage } from '../../test/fakes/MemoryStorage';
+
 import { LocalValueRepository } from './LocalValueRepository';
 import { checkStorageFormat } from './storageFormat';
-import { MemoryStorage } from '../../test/fakes/MemoryStorage';
 
 const COUNT_VALUE = { name: 'count', schema: z.int(), defaultValue: 7 };
 

@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
-import { VALUES_KEY_PREFIX } from './storageKeys';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
+
+import { VALUES_KEY_PREFIX } from './storageKeys';
 
 export interface LocalValueDefinition<Value> {
   /** Part of the stored format: unique, and never renamed without a migration. */

@@ -1,6 +1,7 @@
+import type { TableName } from '../schemas/tables';
+
 import type { JsonStore } from './JsonStore';
 import { PULL_CURSORS_KEY } from './storageKeys';
-import type { TableName } from '../schemas/tables';
 
 /** The server time at the start of each table's last complete pull. */
 export type CursorByTable = ReadonlyMap<TableName, number>;

@@ -1,16 +1,3 @@
-import { createDateRangeFilters } from './dateRangeFilters';
-import {
-  DELETIONS_PARTITION,
-  getPartition,
-  getPartitionDate,
-  groupByPartition,
-  isHistoryTable,
-  listPartitionsInRange,
-  type RecordDraft,
-  SMALL_TABLE_PARTITION_NAME,
-} from './partitions';
-import { getRecordsKey } from './storageKeys';
-import type { UserDatabase } from './UserDatabase';
 import { isDeleted } from '../domain/conflictResolution';
 import type { Clock } from '../ports/Clock';
 import type { Unsubscribe } from '../ports/subscription';
@@ -24,6 +11,20 @@ import {
   type TableName,
 } from '../schemas/tables';
 import type { TherapySession } from '../schemas/therapySession';
+
+import { createDateRangeFilters } from './dateRangeFilters';
+import {
+  DELETIONS_PARTITION,
+  getPartition,
+  getPartitionDate,
+  groupByPartition,
+  isHistoryTable,
+  listPartitionsInRange,
+  type RecordDraft,
+  SMALL_TABLE_PARTITION_NAME,
+} from './partitions';
+import { getRecordsKey } from './storageKeys';
+import type { UserDatabase } from './UserDatabase';
 
 /** Returns the fields to change, given the stored record. It runs under the lock. */
 type RecordUpdater<T extends TableName> = (record: RecordByTable[T]) => Partial<RecordByTable[T]>;

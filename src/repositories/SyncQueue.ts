@@ -1,5 +1,9 @@
 import { sum } from 'd3-array';
 
+import { ListenerSet } from '../ports/subscription';
+import type { SyncQueueItem } from '../schemas/syncQueueItem';
+import type { TableName } from '../schemas/tables';
+
 import type { JsonStore } from './JsonStore';
 import {
   getQueueKey,
@@ -8,9 +12,6 @@ import {
   QUEUE_INDEX_KEY,
   QUEUE_KEY_PREFIX,
 } from './storageKeys';
-import { ListenerSet } from '../ports/subscription';
-import type { SyncQueueItem } from '../schemas/syncQueueItem';
-import type { TableName } from '../schemas/tables';
 
 type IndexEntry = [queueKey: string, itemCount: number];
 

@@ -1,3 +1,8 @@
+import { isDeleted, shouldAdoptCloudRecord } from '../domain/conflictResolution';
+import type { Deletion } from '../schemas/deletion';
+import type { SyncFailure } from '../schemas/syncQueueItem';
+import type { RecordByTable, TableName } from '../schemas/tables';
+
 import {
   DELETIONS_PARTITION,
   getDeletedRecordPartition,
@@ -7,10 +12,6 @@ import {
 import type { CursorByTable } from './PullCursors';
 import type { Partition } from './storageKeys';
 import type { UserDatabase } from './UserDatabase';
-import { isDeleted, shouldAdoptCloudRecord } from '../domain/conflictResolution';
-import type { Deletion } from '../schemas/deletion';
-import type { SyncFailure } from '../schemas/syncQueueItem';
-import type { RecordByTable, TableName } from '../schemas/tables';
 
 /** The later of a stored record and its stored deletion. */
 type StoredVersion =

@@ -1,5 +1,11 @@
 import { Mutex } from 'async-mutex';
 
+import type { Adapters } from '../ports/Adapters';
+import { ListenerSet } from '../ports/subscription';
+import { DELETABLE_TABLE_NAMES } from '../schemas/deletion';
+import type { SyncQueueItem } from '../schemas/syncQueueItem';
+import type { RecordByTable, TableName } from '../schemas/tables';
+
 import { JsonStore } from './JsonStore';
 import { DELETIONS_PARTITION, getDeletedRecordPartition } from './partitions';
 import { PullCursors } from './PullCursors';
@@ -14,11 +20,6 @@ import {
   RECORDS_KEY_PREFIX,
 } from './storageKeys';
 import { createQueueItem, SyncQueue } from './SyncQueue';
-import type { Adapters } from '../ports/Adapters';
-import { ListenerSet } from '../ports/subscription';
-import { DELETABLE_TABLE_NAMES } from '../schemas/deletion';
-import type { SyncQueueItem } from '../schemas/syncQueueItem';
-import type { RecordByTable, TableName } from '../schemas/tables';
 
 /** One user's partitions, queue and cursors, with the lock that the repositories share. */
 export class UserDatabase {

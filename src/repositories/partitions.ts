@@ -1,10 +1,11 @@
 import { groups } from 'd3-array';
 
-import { getRecordsKey, parsePartitionKey, type Partition } from './storageKeys';
 import { addDays, getLocalDate, getMonthStart } from '../domain/localDate';
 import type { Deletion } from '../schemas/deletion';
 import type { DateRange, LocalDate } from '../schemas/primitives';
 import type { HistoryTableName, RecordByTable, TableName } from '../schemas/tables';
+
+import { getRecordsKey, parsePartitionKey, type Partition } from './storageKeys';
 
 export type RecordDraft<T extends TableName> = Omit<RecordByTable[T], 'updatedAt'> & { id: string };
 

@@ -1,7 +1,8 @@
-import { getRecordsKey } from './storageKeys';
-import type { UserDatabase } from './UserDatabase';
 import type { LocalDate } from '../schemas/primitives';
 import type { HistoryTableName } from '../schemas/tables';
+
+import { getRecordsKey } from './storageKeys';
+import type { UserDatabase } from './UserDatabase';
 
 /** The first day of each month in which `table` has a partition, oldest first. Reads keys only. */
 export async function listStoredMonths(

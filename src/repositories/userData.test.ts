@@ -1,4 +1,3 @@
-import { removeUserData } from './userData';
 import {
   buildDevice,
   buildSeverityEntry,
@@ -8,6 +7,8 @@ import {
 import { installFakeTime } from '../../test/support/fakeTime';
 import { listStoredValues, openRepositories } from '../../test/support/openRepositories';
 import { IS_CORE_RESTORED_VALUE } from '../services/sync/syncValues';
+
+import { removeUserData } from './userData';
 
 installFakeTime();
 

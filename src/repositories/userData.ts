@@ -1,10 +1,11 @@
+import type { KeyValueStorage } from '../ports/KeyValueStorage';
+
 import {
   getUserKeyPrefix,
   PULL_CURSORS_KEY,
   QUEUE_KEY_PREFIX,
   VALUES_KEY_PREFIX,
 } from './storageKeys';
-import type { KeyValueStorage } from '../ports/KeyValueStorage';
 
 // These functions take no lock: close the database of `uid` first.
 

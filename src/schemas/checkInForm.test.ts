@@ -1,6 +1,7 @@
-import { type CheckInFormValues, createCheckInFormSchema } from './checkInForm';
 import { buildSeverityEntry } from '../../test/support/builders';
 import { buildFormValues } from '../domain/checkIn';
+
+import { type CheckInFormValues, createCheckInFormSchema } from './checkInForm';
 
 const TODAY = '2027-01-07';
 

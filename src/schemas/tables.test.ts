@@ -1,5 +1,6 @@
-import { SCHEMA_BY_TABLE, TABLE_NAMES, type TableName } from './tables';
 import { SAMPLE_RECORD_BY_TABLE } from '../../test/support/sampleRecords';
+
+import { SCHEMA_BY_TABLE, TABLE_NAMES, type TableName } from './tables';
 
 type FieldCase = [
   table: TableName,

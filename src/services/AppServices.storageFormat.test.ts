@@ -1,9 +1,10 @@
-import { startAppServices } from './AppServices';
 import { FakePhone } from '../../test/fakes/FakePhone';
 import FORMAT_1_VALUES from '../../test/fixtures/storageFormat1.json';
 import { installFakeTime } from '../../test/support/fakeTime';
 import { listFormat1Records } from '../../test/support/format1Records';
 import { TABLE_NAMES } from '../schemas/tables';
+
+import { startAppServices } from './AppServices';
 
 // The fixture is what phones in use hold. If a test here fails, add a migration: never edit it.
 

@@ -2,6 +2,7 @@ import type { Adapters } from '../ports/Adapters';
 import { LocalValueRepository } from '../repositories/LocalValueRepository';
 import { checkStorageFormat } from '../repositories/storageFormat';
 import { PHONE_KEY_PREFIX } from '../repositories/storageKeys';
+
 import { AccountService } from './account/AccountService';
 import { runInBackground } from './backgroundTask';
 import { PreferencesService } from './PreferencesService';

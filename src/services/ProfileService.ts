@@ -1,5 +1,6 @@
-import type { UserContext } from './userContext';
 import type { UserProfile } from '../schemas/userProfile';
+
+import type { UserContext } from './userContext';
 
 type ProfileChanges = Partial<Pick<UserProfile, 'zipCode' | 'reminderTime'>>;
 

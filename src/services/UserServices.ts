@@ -1,4 +1,5 @@
 import type { Adapters } from '../ports/Adapters';
+
 import { CheckInService } from './checkIn/CheckInService';
 import { ReminderService } from './checkIn/ReminderService';
 import { DeviceServices } from './device/DeviceServices';

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/fixtures';
 import { DEMO_ACCOUNT } from '../../dev/demo/demoAccount';
 import { seedAccount } from '../../dev/demo/seedAccount';
 import { EMULATOR_SUITES } from '../../scripts/emulatorSuites';
+
+import { test } from './support/fixtures';
 
 const AUTH_REQUESTS = '**/identitytoolkit.googleapis.com/**';
 

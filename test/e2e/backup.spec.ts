@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { AppDriver } from './support/AppDriver';
-import { test } from './support/fixtures';
 import { seedAccount } from '../../dev/demo/seedAccount';
 import { EMULATOR_SUITES } from '../../scripts/emulatorSuites';
+
+import type { AppDriver } from './support/AppDriver';
+import { test } from './support/fixtures';
 
 const QUERY_URL = /documents\/users\/.*:runQuery/;
 const COMMIT_URL = /documents:commit/;

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { COMMAND_TIMEOUT_MS } from '../../src/ports/DeviceLink';
+
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/fixtures';
 import { runWithDoubledType, setPhoneSize } from './support/screenChecks';
-import { COMMAND_TIMEOUT_MS } from '../../src/ports/DeviceLink';
 
 /** Waits until the press can no longer be taken for the second tap of a double tap. */
 async function pressSessionButton(app: AppDriver, name: string) {

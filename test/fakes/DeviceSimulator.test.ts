@@ -1,7 +1,8 @@
-import { DeviceSimulator } from './DeviceSimulator';
-import { FakeClock } from './FakeClock';
 import type { DeviceSettings } from '../../src/schemas/deviceProtocol';
 import { installFakeTime, setTime } from '../support/fakeTime';
+
+import { DeviceSimulator } from './DeviceSimulator';
+import { FakeClock } from './FakeClock';
 
 installFakeTime();
 

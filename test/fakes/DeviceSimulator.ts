@@ -1,3 +1,8 @@
+import type { Clock } from '../../src/ports/Clock';
+import type { LogPage } from '../../src/ports/DeviceLink';
+import { ListenerSet } from '../../src/ports/subscription';
+import type { DeviceCommand, DeviceStatus, LoggedSession } from '../../src/schemas/deviceProtocol';
+
 import {
   createFactoryState,
   type FirmwareState,
@@ -5,10 +10,6 @@ import {
   SimulatedFirmware,
 } from './SimulatedFirmware';
 import { DEFAULT_UNIT } from './simulatedUnit';
-import type { Clock } from '../../src/ports/Clock';
-import type { LogPage } from '../../src/ports/DeviceLink';
-import { ListenerSet } from '../../src/ports/subscription';
-import type { DeviceCommand, DeviceStatus, LoggedSession } from '../../src/schemas/deviceProtocol';
 
 const LOG_PAGE_SIZE = 10;
 

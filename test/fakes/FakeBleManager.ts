@@ -1,9 +1,10 @@
 import type { BleManager, State, Subscription } from 'react-native-ble-plx';
 
-import type { DeviceSimulator } from './DeviceSimulator';
-import { FakeGattServer } from './FakeGattServer';
 import * as uuids from '../../src/adapters/ble/uuids';
 import { ListenerSet } from '../../src/ports/subscription';
+
+import type { DeviceSimulator } from './DeviceSimulator';
+import { FakeGattServer } from './FakeGattServer';
 
 const ADVERTISING_INTERVAL_MS = 1000;
 

@@ -1,4 +1,3 @@
-import { FakeCloudBackend } from './FakeCloudBackend';
 import {
   type CloudPage,
   type CloudStore,
@@ -8,6 +7,8 @@ import {
 import type { NetworkMonitor } from '../../src/ports/NetworkMonitor';
 import type { Deletion } from '../../src/schemas/deletion';
 import type { RecordByTable, TableName } from '../../src/schemas/tables';
+
+import { FakeCloudBackend } from './FakeCloudBackend';
 
 /**
  * `stalled` never runs or answers a request. `lostAcknowledgement` runs it and never answers.

@@ -1,4 +1,3 @@
-import type { DeviceSimulator, SimulatorReply, SimulatorRequest } from './DeviceSimulator';
 import {
   COMMAND_TIMEOUT_MS,
   type DeviceLink,
@@ -15,6 +14,8 @@ import type {
   DeviceIdentity,
   DeviceStatus,
 } from '../../src/schemas/deviceProtocol';
+
+import type { DeviceSimulator, SimulatorReply, SimulatorRequest } from './DeviceSimulator';
 
 const ADVERTISING_INTERVAL_MS = 1000;
 

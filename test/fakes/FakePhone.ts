@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeNotifier } from '../../dev/FakeNotifier';
+import type { Adapters } from '../../src/ports/Adapters';
+
 import { DeviceSimulator } from './DeviceSimulator';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeAuthClient } from './FakeAuthClient';
@@ -12,8 +15,6 @@ import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakeWeatherSource } from './FakeWeatherSource';
 import { MemoryStorage } from './MemoryStorage';
-import { FakeNotifier } from '../../dev/FakeNotifier';
-import type { Adapters } from '../../src/ports/Adapters';
 
 /** Every adapter as a fake, with one simulated unit in range. */
 export class FakePhone implements Adapters {

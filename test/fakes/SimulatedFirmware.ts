@@ -1,6 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { simulateSleepNight } from './simulatedSleep';
 import { THERAPY_HOURS_PER_FULL_CHARGE } from '../../src/domain/assumedDeviceValues';
 import { MIN_START_BATTERY_PCT } from '../../src/domain/battery';
 import { addDays, getLocalDate } from '../../src/domain/localDate';
@@ -18,6 +17,8 @@ import {
   type LoggedSleepNight,
 } from '../../src/schemas/deviceProtocol';
 import type { EndReason } from '../../src/schemas/therapySession';
+
+import { simulateSleepNight } from './simulatedSleep';
 
 export const MS_PER_BATTERY_PCT = (THERAPY_HOURS_PER_FULL_CHARGE * MS_PER_HOUR) / 100;
 const SHUTDOWN_BATTERY_PCT = 5;

@@ -1,8 +1,9 @@
-import { TEST_UID } from './builders';
-import { seedPairedUser } from './seedPhone';
 import { getUserKeyPrefix } from '../../src/repositories/storageKeys';
 import { startAppServices } from '../../src/services/AppServices';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { TEST_UID } from './builders';
+import { seedPairedUser } from './seedPhone';
 
 export const TEST_CREDENTIALS = { email: 'patient@example.com', password: 'calm-water-42' };
 

@@ -1,9 +1,10 @@
-import { TEST_UID } from './builders';
 import { getUserKeyPrefix, QUEUE_KEY_PREFIX } from '../../src/repositories/storageKeys';
 import { SyncRepository } from '../../src/repositories/SyncRepository';
 import { syncQueueItemSchema } from '../../src/schemas/syncQueueItem';
 import { createUserContext } from '../../src/services/userContext';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { TEST_UID } from './builders';
 
 export const TEST_KEY_PREFIX = getUserKeyPrefix(TEST_UID);
 

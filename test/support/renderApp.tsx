@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { type SeedOptions, seedPairedUser } from './seedPhone';
 import { App } from '../../src/App';
 import type { Adapters } from '../../src/ports/Adapters';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { type SeedOptions, seedPairedUser } from './seedPhone';
 
 // These functions need fake timers: call installFakeTime() at the top of the test file.
 

@@ -1,8 +1,9 @@
+import type { SeverityEntry } from '../../src/schemas/severityEntry';
+import { FakePhone } from '../fakes/FakePhone';
+
 import { buildSeverityEntry } from './builders';
 import { openTab, pressButton, pressControl, renderPairedApp } from './renderApp';
 import { seedRecords } from './seedPhone';
-import type { SeverityEntry } from '../../src/schemas/severityEntry';
-import { FakePhone } from '../fakes/FakePhone';
 
 /** Opens the app on the Check-in tab, with `entries` stored. */
 export async function renderCheckIn(...entries: Partial<SeverityEntry>[]) {

@@ -1,13 +1,14 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createEmulatorAccount } from './emulatorAccounts';
-import { seedPairedUser } from './seedPhone';
 import { App } from '../../src/App';
 import type { Adapters } from '../../src/ports/Adapters';
 import { SyncRepository } from '../../src/repositories/SyncRepository';
 import { UserDatabase } from '../../src/repositories/UserDatabase';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { createEmulatorAccount } from './emulatorAccounts';
+import { seedPairedUser } from './seedPhone';
 
 // These functions need real timers, because the emulators answer in real time.
 

@@ -1,5 +1,12 @@
 import { range } from 'd3-array';
 
+import { addDays } from '../../src/domain/localDate';
+import { getTriggerTagId } from '../../src/domain/recordIds';
+import type { Deletion } from '../../src/schemas/deletion';
+import type { SeverityEntry } from '../../src/schemas/severityEntry';
+import type { RecordByTable } from '../../src/schemas/tables';
+import type { TriggerTag } from '../../src/schemas/triggerTag';
+
 import {
   buildCalibration,
   buildDevice,
@@ -11,12 +18,6 @@ import {
   buildWeatherSnapshot,
   TEST_USER_ID,
 } from './builders';
-import { addDays } from '../../src/domain/localDate';
-import { getTriggerTagId } from '../../src/domain/recordIds';
-import type { Deletion } from '../../src/schemas/deletion';
-import type { SeverityEntry } from '../../src/schemas/severityEntry';
-import type { RecordByTable } from '../../src/schemas/tables';
-import type { TriggerTag } from '../../src/schemas/triggerTag';
 
 export function buildTriggerTag(label = 'Stress'): TriggerTag {
   return { id: getTriggerTagId(TEST_USER_ID, label), userId: TEST_USER_ID, label, updatedAt: 1 };

@@ -1,10 +1,3 @@
-import {
-  buildCalibration,
-  buildDevice,
-  buildTherapySettings,
-  buildUserProfile,
-  TEST_UID,
-} from './builders';
 import { getDeviceId, getProfileId } from '../../src/domain/recordIds';
 import type { Adapters } from '../../src/ports/Adapters';
 import { LocalValueRepository } from '../../src/repositories/LocalValueRepository';
@@ -15,6 +8,14 @@ import { getBluetoothIdValue } from '../../src/services/device/deviceValues';
 import { IS_CORE_RESTORED_VALUE } from '../../src/services/sync/syncValues';
 import { createUserContext } from '../../src/services/userContext';
 import { DEFAULT_UNIT } from '../fakes/simulatedUnit';
+
+import {
+  buildCalibration,
+  buildDevice,
+  buildTherapySettings,
+  buildUserProfile,
+  TEST_UID,
+} from './builders';
 
 // Seed before the app starts: a running app caches what it has read.
 

@@ -1,6 +1,7 @@
+import { FakePhone } from '../fakes/FakePhone';
+
 import { advanceTime, pressButton, renderApp } from './renderApp';
 import { seedSignedInUser } from './seedPhone';
-import { FakePhone } from '../fakes/FakePhone';
 
 /** Opens the app on Pairing, for a signed-in user without a device. */
 export async function renderUnpairedApp(phone = new FakePhone()) {

@@ -1,8 +1,9 @@
-import { TEST_UID } from './builders';
-import { type SeedOptions, seedPairedUser } from './seedPhone';
 import { DeviceServices } from '../../src/services/device/DeviceServices';
 import { createUserContext } from '../../src/services/userContext';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { TEST_UID } from './builders';
+import { type SeedOptions, seedPairedUser } from './seedPhone';
 
 // For tests of the device services without React. They need installFakeTime().
 

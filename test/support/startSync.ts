@@ -1,7 +1,8 @@
-import { openRepositories } from './openRepositories';
 import { SyncService } from '../../src/services/sync/SyncService';
 import type { FakeCloudBackend } from '../fakes/FakeCloudBackend';
 import { FakePhone } from '../fakes/FakePhone';
+
+import { openRepositories } from './openRepositories';
 
 // These functions need fake timers: call installFakeTime() at the top of the test file.
 

@@ -1,9 +1,10 @@
-import { TEST_UID } from './builders';
-import { flushTasks } from './startDevice';
 import type { Adapters } from '../../src/ports/Adapters';
 import { ProfileService } from '../../src/services/ProfileService';
 import { createUserContext } from '../../src/services/userContext';
 import { WeatherService } from '../../src/services/weather/WeatherService';
+
+import { TEST_UID } from './builders';
+import { flushTasks } from './startDevice';
 
 /** Starts the service without React, and runs a fetch that is due. Needs installFakeTime(). */
 export async function startWeatherService(phone: Adapters) {

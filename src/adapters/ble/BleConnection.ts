@@ -2,6 +2,13 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import pTimeout from 'p-timeout';
 import type { BleManager, Subscription } from 'react-native-ble-plx';
 
+import { DeviceLinkError, LINK_ERROR_CODES } from '../../ports/DeviceLink';
+import {
+  type DeviceIdentity,
+  deviceIdentitySchema,
+  type DeviceStatus,
+} from '../../schemas/deviceProtocol';
+
 import { toLinkError } from './bleErrors';
 import {
   decodeInformationString,
@@ -18,12 +25,6 @@ import {
   SERIAL_CHARACTERISTIC_UUID,
   THERAPY_SERVICE_UUID,
 } from './uuids';
-import { DeviceLinkError, LINK_ERROR_CODES } from '../../ports/DeviceLink';
-import {
-  type DeviceIdentity,
-  deviceIdentitySchema,
-  type DeviceStatus,
-} from '../../schemas/deviceProtocol';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 /** iOS puts no timeout of its own on discovery and reads. */

@@ -1,11 +1,5 @@
 import type { BleManager } from 'react-native-ble-plx';
 
-import { BleConnection } from './BleConnection';
-import { toLinkError } from './bleErrors';
-import { BleRadio } from './BleRadio';
-import { BleScanner } from './BleScanner';
-import type { BluetoothPermissions } from './bluetoothPermissions';
-import type { DeviceReply, DeviceRequest } from './codec';
 import {
   type DeviceLink,
   DeviceLinkError,
@@ -22,6 +16,13 @@ import {
   type DeviceIdentity,
   type DeviceStatus,
 } from '../../schemas/deviceProtocol';
+
+import { BleConnection } from './BleConnection';
+import { toLinkError } from './bleErrors';
+import { BleRadio } from './BleRadio';
+import { BleScanner } from './BleScanner';
+import type { BluetoothPermissions } from './bluetoothPermissions';
+import type { DeviceReply, DeviceRequest } from './codec';
 
 /** `DeviceLink` on react-native-ble-plx. */
 export class BleDeviceLink implements DeviceLink {

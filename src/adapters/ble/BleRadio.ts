@@ -1,8 +1,9 @@
 import type { BleManager, State } from 'react-native-ble-plx';
 
-import type { BluetoothPermissions } from './bluetoothPermissions';
 import { ListenerSet } from '../../ports/subscription';
 import type { BluetoothState } from '../../schemas/deviceProtocol';
+
+import type { BluetoothPermissions } from './bluetoothPermissions';
 
 /** Null marks a transient state. iOS stays in `Unknown` while its permission prompt is open. */
 const BLUETOOTH_STATES: Record<`${State}`, BluetoothState | null> = {

@@ -1,10 +1,11 @@
 import type { Device, ScanMode } from 'react-native-ble-plx';
 
+import type { DeviceLinkError, DiscoveredDevice } from '../../ports/DeviceLink';
+import type { Unsubscribe } from '../../ports/subscription';
+
 import { toLinkError } from './bleErrors';
 import type { BleRadio } from './BleRadio';
 import { THERAPY_SERVICE_UUID } from './uuids';
-import type { DeviceLinkError, DiscoveredDevice } from '../../ports/DeviceLink';
-import type { Unsubscribe } from '../../ports/subscription';
 
 const LOW_LATENCY_SCAN_MODE: ScanMode.LowLatency = 2;
 /** What both platforms report when they have no reading. */

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import pTimeout from 'p-timeout';
 
+import { COMMAND_TIMEOUT_MS, DeviceLinkError, LINK_ERROR_CODES } from '../../ports/DeviceLink';
+
 import { toLinkError } from './bleErrors';
 import { type DeviceReply, type DeviceRequest, encodeRequest } from './codec';
-import { COMMAND_TIMEOUT_MS, DeviceLinkError, LINK_ERROR_CODES } from '../../ports/DeviceLink';
 
 interface PendingRequest {
   resolve: (reply: DeviceReply) => void;

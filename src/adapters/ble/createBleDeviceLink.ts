@@ -1,9 +1,10 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
+import type { DeviceLink } from '../../ports/DeviceLink';
+
 import { BleDeviceLink } from './BleDeviceLink';
 import { createBluetoothPermissions } from './bluetoothPermissions';
-import type { DeviceLink } from '../../ports/DeviceLink';
 
 export function createBleDeviceLink(): DeviceLink {
   return new BleDeviceLink(

@@ -1,7 +1,8 @@
 import Bugsnag from '@bugsnag/expo';
 
-import { sanitizeEvent } from './sanitizeEvent';
 import type { CrashReporter } from '../../ports/CrashReporter';
+
+import { sanitizeEvent } from './sanitizeEvent';
 
 const EVERY_KEY = /^/;
 const DISABLED_REPORTER: CrashReporter = { reportError: () => undefined };

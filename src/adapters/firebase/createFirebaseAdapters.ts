@@ -4,10 +4,11 @@ import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
-import { FirebaseAuthClient } from './FirebaseAuthClient';
-import { FirestoreCloudStore } from './FirestoreCloudStore';
 import type { Adapters } from '../../ports/Adapters';
 import type { FirebaseConfig } from '../appConfig';
+
+import { FirebaseAuthClient } from './FirebaseAuthClient';
+import { FirestoreCloudStore } from './FirestoreCloudStore';
 
 /** Call once: Firebase Authentication can be initialized only once. */
 export function createFirebaseAdapters(

@@ -1,9 +1,10 @@
 import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { NativeModules, Platform } from 'react-native';
 
-import { createNotifier } from './createNotifier';
 import { FakeClock } from '../../../test/fakes/FakeClock';
 import { installFakeTime } from '../../../test/support/fakeTime';
+
+import { createNotifier } from './createNotifier';
 
 // Only the native module is replaced, so Notifee's own validators check every call.
 jest.mock('@notifee/react-native', () => {

@@ -1,9 +1,10 @@
 import pTimeout from 'p-timeout';
 
-import { parseForecast } from './openMeteoForecast';
 import { MS_PER_SECOND } from '../../domain/timeUnits';
 import type { WeatherSource } from '../../ports/WeatherSource';
 import type { WeatherReading } from '../../schemas/weatherSnapshot';
+
+import { parseForecast } from './openMeteoForecast';
 
 const DEFAULT_TIMEOUT_MS = 15 * MS_PER_SECOND;
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useAccountState } from '../../hooks/useAccountState';
+
 import { PendingDeletionNotice } from './PendingDeletionNotice';
 import { SignInDroppedNotice } from './SignInDroppedNotice';
-import { useAccountState } from '../../hooks/useAccountState';
 
 export function AccountNotices(): ReactElement | null {
   const pendingDeletion = useAccountState((state) => state.pendingDeletion);

@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { AuthFailureNotice } from './AuthFailureNotice';
-import { PasswordField } from './PasswordField';
-import { StopUnconfirmedNotice } from './StopUnconfirmedNotice';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { useAccountState } from '../../hooks/useAccountState';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
 import { getText } from '../../locales';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
+
+import { AuthFailureNotice } from './AuthFailureNotice';
+import { PasswordField } from './PasswordField';
+import { StopUnconfirmedNotice } from './StopUnconfirmedNotice';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { deletion } = useAppServices().account;

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { CredentialField } from './CredentialField';
 import { getText } from '../../locales';
 import { type Credentials, MIN_PASSWORD_LENGTH } from '../../schemas/credentials';
 import { IconButton } from '../ui/IconButton';
+
+import { CredentialField } from './CredentialField';
 
 interface PasswordFieldProps {
   control: Control<Credentials>;

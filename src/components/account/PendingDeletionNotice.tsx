@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { getText } from '../../locales';
 import type { PendingDeletion } from '../../services/account/accountContext';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function PendingDeletionNotice({ state }: { state: PendingDeletion }): ReactElement {
   const { deletion } = useAppServices().account;

@@ -1,8 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { AuthFailureNotice } from './AuthFailureNotice';
-import { PasswordField } from './PasswordField';
-import { ResetLinkNotice } from './ResetLinkNotice';
 import { useAppServices, useUserServices } from '../../contexts/ServicesContext';
 import { useAccountEmail } from '../../hooks/useAccountState';
 import { useCredentialsForm } from '../../hooks/useCredentialsForm';
@@ -11,6 +8,10 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { showToast } from '../ui/toast';
+
+import { AuthFailureNotice } from './AuthFailureNotice';
+import { PasswordField } from './PasswordField';
+import { ResetLinkNotice } from './ResetLinkNotice';
 
 export function RenewSignInSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { authentication } = useAppServices().account;

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { RenewSignInSheet } from './RenewSignInSheet';
 import { getText } from '../../locales';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+
+import { RenewSignInSheet } from './RenewSignInSheet';
 
 export function SignInDroppedNotice(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

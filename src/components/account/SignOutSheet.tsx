@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { SignOutWarnings } from './SignOutWarnings';
-import { StopUnconfirmedNotice } from './StopUnconfirmedNotice';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { getText } from '../../locales';
 import type { SignOutResult } from '../../services/account/SignOutService';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
+
+import { SignOutWarnings } from './SignOutWarnings';
+import { StopUnconfirmedNotice } from './StopUnconfirmedNotice';
 
 /** An unconfirmed stop and an incomplete backup each interrupt the sign-out once. */
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { HistoryProgressCard } from './HistoryProgressCard';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useSyncState } from '../../hooks/useSyncState';
 import { getText } from '../../locales';
 import { selectRestoreProblem } from '../../stores/syncStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+
+import { HistoryProgressCard } from './HistoryProgressCard';
 
 export function BackupNotices(): ReactElement | null {
   const { sync } = useUserServices();

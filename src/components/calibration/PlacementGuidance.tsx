@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { PlacementIllustration } from './PlacementIllustration';
 import { getText } from '../../locales';
 import { IllustratedCard } from '../pairing/IllustratedCard';
 import { NumberedStepsCard } from '../pairing/NumberedStepsCard';
 import { Notice } from '../ui/Notice';
+
+import { PlacementIllustration } from './PlacementIllustration';
 
 const STEP_NAMES = ['place', 'fasten', 'sit'] as const;
 

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 
-import { type PageLayout, PLOT_HEIGHT } from './plotGeometry';
 import type { TrendInterval, TrendPoint } from '../../domain/trendSeries';
 import { formatDateTick } from '../../locales/formatTrend';
 import { AppText } from '../ui/AppText';
+
+import { type PageLayout, PLOT_HEIGHT } from './plotGeometry';
 
 export const DATE_AXIS_HEIGHT = 20;
 const LABEL_WIDTH = 60;

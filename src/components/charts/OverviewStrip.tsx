@@ -6,12 +6,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PAN_THRESHOLDS, TAP_MAX_DISTANCE, TAP_MAX_DURATION_MS } from './chartGestures';
-import type { ChartScroll } from './useChartScroll';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { TrendViewport } from '../../domain/trendViewport';
 import type { DateRange } from '../../schemas/primitives';
+
+import { PAN_THRESHOLDS, TAP_MAX_DISTANCE, TAP_MAX_DURATION_MS } from './chartGestures';
+import type { ChartScroll } from './useChartScroll';
 
 const BAR_HEIGHT_RANGE = [6, 30];
 /** The frame extends this far beyond the dates that it encloses. */

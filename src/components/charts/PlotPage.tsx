@@ -9,6 +9,10 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import { METRICS } from '../../domain/metrics';
+import type { MetricSeries } from '../../domain/metricSeries';
+
 import {
   buildAreaPath,
   buildLinePath,
@@ -19,9 +23,6 @@ import {
   PLOT_INSET,
   type PlotPoint,
 } from './plotGeometry';
-import { useTheme } from '../../contexts/ThemeContext';
-import { METRICS } from '../../domain/metrics';
-import type { MetricSeries } from '../../domain/metricSeries';
 
 export const LINE_WIDTH = 2.5;
 export const COMPARISON_DASH = [5, 4];

@@ -10,14 +10,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { MetricSeries } from '../../domain/metricSeries';
+import type { TrendInterval } from '../../domain/trendSeries';
+import type { TrendViewport } from '../../domain/trendViewport';
+
 import { PAN_THRESHOLDS, TAP_MAX_DISTANCE, TAP_MAX_DURATION_MS } from './chartGestures';
 import { DATE_AXIS_HEIGHT, DateAxis } from './DateAxis';
 import { PLOT_HEIGHT, PLOT_INSET } from './plotGeometry';
 import { PlotPage } from './PlotPage';
 import type { ChartScroll } from './useChartScroll';
-import type { MetricSeries } from '../../domain/metricSeries';
-import type { TrendInterval } from '../../domain/trendSeries';
-import type { TrendViewport } from '../../domain/trendViewport';
 
 const GRID_LINE_POSITIONS = [PLOT_INSET, PLOT_HEIGHT / 2, PLOT_HEIGHT - PLOT_INSET];
 

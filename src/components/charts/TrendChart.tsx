@@ -1,10 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OverviewStrip } from './OverviewStrip';
-import { PLOT_HEIGHT } from './plotGeometry';
-import { ScrollingPlot } from './ScrollingPlot';
-import { useChartScroll } from './useChartScroll';
 import type { MetricSeries } from '../../domain/metricSeries';
 import type { Trends } from '../../hooks/useTrends';
 import { getText } from '../../locales';
@@ -13,6 +9,11 @@ import { formatTrendRange, formatValueTicks } from '../../locales/formatTrend';
 import { AppText } from '../ui/AppText';
 import { playSelectionHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
+
+import { OverviewStrip } from './OverviewStrip';
+import { PLOT_HEIGHT } from './plotGeometry';
+import { ScrollingPlot } from './ScrollingPlot';
+import { useChartScroll } from './useChartScroll';
 
 /** The scroll offset counts points, so mount it anew, with `key`, for each interval. */
 export function TrendChart({ trends }: { trends: Trends }): ReactElement {

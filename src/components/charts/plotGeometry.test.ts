@@ -1,6 +1,7 @@
-import { buildLinePath, listBars, listPlotPoints } from './plotGeometry';
 import type { MetricId } from '../../domain/metrics';
 import { computeAxisTicks } from '../../domain/valueAxis';
+
+import { buildLinePath, listBars, listPlotPoints } from './plotGeometry';
 
 const FIRST_PAGE = { firstIndex: 0, visibleCount: 5, pointWidth: 20 };
 

@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 
-import { CheckInForm } from './CheckInForm';
-import { type DaySelection, LateNightDayChoice, OtherDayDraftNotice } from './DayChoices';
-import { ReminderPermissionNotice } from './ReminderPermissionNotice';
-import { SavedCheckIn } from './SavedCheckIn';
 import { getHistoryRange } from '../../domain/historyRange';
 import { addDays } from '../../domain/localDate';
 import { useCheckInEntry } from '../../hooks/useCheckIn';
@@ -17,6 +13,11 @@ import { DateSheet } from '../ui/DateSheet';
 import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
+
+import { CheckInForm } from './CheckInForm';
+import { type DaySelection, LateNightDayChoice, OtherDayDraftNotice } from './DayChoices';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { SavedCheckIn } from './SavedCheckIn';
 
 interface CheckInEditorProps extends DaySelection {
   onBack?: () => void;

@@ -5,13 +5,6 @@ import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { DeleteEntryButton, DiscardDraftButton } from './EntryActions';
-import { EntryStatusNotice } from './EntryStatusNotice';
-import { getErrorText } from './getErrorText';
-import { NoteCard } from './NoteCard';
-import { SaveBar } from './SaveBar';
-import { ScoreCard } from './ScoreCard';
-import { TagsCard } from './TagsCard';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { buildFormValues } from '../../domain/checkIn';
 import { useHasDraft, useTagLabels } from '../../hooks/useCheckIn';
@@ -25,6 +18,14 @@ import { QueryContent } from '../ui/QueryContent';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
 import { showSaveFailedToast } from '../ui/toast';
+
+import { DeleteEntryButton, DiscardDraftButton } from './EntryActions';
+import { EntryStatusNotice } from './EntryStatusNotice';
+import { getErrorText } from './getErrorText';
+import { NoteCard } from './NoteCard';
+import { SaveBar } from './SaveBar';
+import { ScoreCard } from './ScoreCard';
+import { TagsCard } from './TagsCard';
 
 interface CheckInFormProps {
   header: ScreenHeaderProps;

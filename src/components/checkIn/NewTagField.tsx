@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { getErrorText } from './getErrorText';
 import { findTagLabel } from '../../domain/tagList';
 import type { CheckInFormApi } from '../../hooks/useCheckInForm';
 import { getText } from '../../locales';
@@ -9,6 +8,8 @@ import { normalizeTagLabel } from '../../schemas/triggerTag';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
+
+import { getErrorText } from './getErrorText';
 
 interface NewTagFieldProps {
   form: CheckInFormApi;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { getErrorText } from './getErrorText';
 import type { CheckInControl } from '../../hooks/useCheckInForm';
 import { getText } from '../../locales';
 import { MAX_NOTE_LENGTH } from '../../schemas/severityEntry';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { TextField } from '../ui/TextField';
+
+import { getErrorText } from './getErrorText';
 
 export function NoteCard({ control }: { control: CheckInControl }): ReactElement {
   const {

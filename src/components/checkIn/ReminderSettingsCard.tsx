@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { DEFAULT_REMINDER_TIME } from '../../domain/reminderSchedule';
 import { useProfile } from '../../hooks/useProfile';
@@ -11,6 +10,8 @@ import { Card } from '../ui/Card';
 import { ListRow, SwitchRow } from '../ui/ListRow';
 import { TimeSheet } from '../ui/TimeSheet';
 import { showSaveFailedToast } from '../ui/toast';
+
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 
 export function ReminderSettingsCard(): ReactElement {
   const { reminder } = useUserServices();

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { getErrorText } from './getErrorText';
 import type { CheckInControl } from '../../hooks/useCheckInForm';
 import { getText } from '../../locales';
 import { MAX_SCORE, type ScoreName } from '../../schemas/severityEntry';
@@ -10,6 +9,8 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { Slider } from '../ui/Slider';
+
+import { getErrorText } from './getErrorText';
 
 interface ScoreCardProps {
   control: CheckInControl;

@@ -3,8 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { getErrorText } from './getErrorText';
-import { NewTagField } from './NewTagField';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { findTagLabel, mergeTagLabels, omitTagLabel } from '../../domain/tagList';
 import type { CheckInFormApi } from '../../hooks/useCheckInForm';
@@ -15,6 +13,9 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { showSaveFailedToast, showToast } from '../ui/toast';
+
+import { getErrorText } from './getErrorText';
+import { NewTagField } from './NewTagField';
 
 interface TagsCardProps {
   form: CheckInFormApi;

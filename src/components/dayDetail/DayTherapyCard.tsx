@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { SessionRow } from './SessionRow';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { sumTherapyMinutesByDate } from '../../domain/therapyMinutes';
 import { useClockValue, useToday } from '../../hooks/useClockValue';
@@ -16,6 +15,8 @@ import { Card } from '../ui/Card';
 import { CardFigure } from '../ui/CardFigure';
 import { EmptyCard } from '../ui/EmptyCard';
 import { Notice } from '../ui/Notice';
+
+import { SessionRow } from './SessionRow';
 
 interface DayTherapyCardProps {
   date: LocalDate;

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { BatterySheet } from './BatterySheet';
-import { ReadingChip, type ReadingIconName } from './ReadingChip';
 import { isChargeDue } from '../../domain/battery';
 import { useBatteryPct } from '../../hooks/useDeviceReadings';
 import { getText } from '../../locales';
 import { formatPercent } from '../../locales/format';
+
+import { BatterySheet } from './BatterySheet';
+import { ReadingChip, type ReadingIconName } from './ReadingChip';
 
 /** One icon per 20% of charge. */
 const BATTERY_ICONS: ReadingIconName[] = [

@@ -1,8 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 
-import { ReadingSummary } from './ReadingSummary';
-import { BatteryWarning } from './ReadingWarnings';
 import { estimateTherapyHoursLeft, isChargeDue } from '../../domain/battery';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../domain/timeUnits';
 import { useCurrentMinuteMs } from '../../hooks/useClockValue';
@@ -14,6 +12,9 @@ import { selectIsConnected } from '../../stores/deviceStore';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+
+import { ReadingSummary } from './ReadingSummary';
+import { BatteryWarning } from './ReadingWarnings';
 
 export function BatterySheet({ onClose }: { onClose: () => void }): ReactElement {
   const batteryPct = useBatteryPct();

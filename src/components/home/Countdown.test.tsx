@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { advanceTime } from '../../../test/support/renderApp';
 import { renderRunningApp } from '../../../test/support/renderRunningApp';
+
 import { Countdown } from './Countdown';
 
 installFakeTime();

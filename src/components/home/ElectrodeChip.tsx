@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { useElectrodeLife } from '../../hooks/useDeviceReadings';
+import { getText } from '../../locales';
+
 import { ElectrodeSheet } from './ElectrodeSheet';
 import { formatRemainingDays } from './formatRemainingDays';
 import { ReadingChip } from './ReadingChip';
-import { useElectrodeLife } from '../../hooks/useDeviceReadings';
-import { getText } from '../../locales';
 
 export function ElectrodeChip(): ReactElement {
   const { remainingDays, isReplacementDue } = useElectrodeLife();

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatRemainingDays } from './formatRemainingDays';
-import { ReadingSummary } from './ReadingSummary';
-import { ElectrodeWarning } from './ReadingWarnings';
 import { ELECTRODE_LIFE_DAYS, ELECTRODE_LIFE_MINUTES } from '../../domain/electrodeLife';
 import { useElectrodeLife } from '../../hooks/useDeviceReadings';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -18,6 +15,10 @@ import { DetailRow } from '../ui/DetailRow';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { showSaveFailedToast, showToast } from '../ui/toast';
+
+import { formatRemainingDays } from './formatRemainingDays';
+import { ReadingSummary } from './ReadingSummary';
+import { ElectrodeWarning } from './ReadingWarnings';
 
 export function ElectrodeSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const navigation = useNavigation();

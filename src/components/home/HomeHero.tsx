@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SessionCard } from './SessionCard';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useLandscape } from '../../hooks/useLandscape';
 import { getText } from '../../locales';
@@ -11,6 +10,8 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Landscape } from '../ui/Landscape';
+
+import { SessionCard } from './SessionCard';
 
 export function HomeHero(): ReactElement {
   const navigation = useNavigation();

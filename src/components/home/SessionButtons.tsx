@@ -2,7 +2,6 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { StartBlockSheet } from './StartBlockSheet';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { type HomeState, isStartOffered } from '../../domain/homeState';
@@ -11,6 +10,8 @@ import { getText } from '../../locales';
 import { runInBackground } from '../../services/backgroundTask';
 import { Button } from '../ui/Button';
 import { DOUBLE_TAP_MS, StopButton } from '../ui/StopButton';
+
+import { StartBlockSheet } from './StartBlockSheet';
 
 /** Each new object restarts the `DOUBLE_TAP_MS` timeout. */
 interface SessionPress {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getStateName } from './stateName';
 import type { HomeState } from '../../domain/homeState';
 import { isInNightWindow } from '../../domain/nightWindow';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -11,6 +10,8 @@ import { getText } from '../../locales';
 import { selectDeviceProgram, selectSessionMinutes } from '../../stores/deviceStore';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+
+import { getStateName } from './stateName';
 
 /** Under the ring: what to do next, or the program and the night mode that the device confirmed. */
 export function SessionCaptions({ state }: { state: HomeState }): ReactElement {

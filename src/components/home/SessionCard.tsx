@@ -2,14 +2,15 @@ import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import { useHomeState } from '../../hooks/useHomeState';
 import { RADII } from '../../theme/tokens';
+
 import { BatteryChip } from './BatteryChip';
 import { ElectrodeChip } from './ElectrodeChip';
 import { SessionButtons } from './SessionButtons';
 import { SessionCaptions } from './SessionCaptions';
 import { SessionRing } from './SessionRing';
-import { useTheme } from '../../contexts/ThemeContext';
-import { useHomeState } from '../../hooks/useHomeState';
 
 /** Below this window height the buttons precede the captions, to keep Stop in view at any text size. */
 const SHORT_WINDOW_HEIGHT = 700;

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Countdown, RING_SIZE } from './Countdown';
-import { getStateName, type StateName } from './stateName';
 import type { HomeState } from '../../domain/homeState';
 import { parseTimeHHmm, wrapMinuteOfDay } from '../../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
@@ -16,6 +14,9 @@ import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { ProgressRing } from '../ui/ProgressRing';
 import type { Tone } from '../ui/tones';
+
+import { Countdown, RING_SIZE } from './Countdown';
+import { getStateName, type StateName } from './stateName';
 
 type StaticStateName = Exclude<StateName, 'running' | 'waiting'>;
 

@@ -1,13 +1,14 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { InsightBarRow } from './InsightBarRow';
 import { getText } from '../../locales';
 import type { InsightDescription } from '../../locales/describeInsights';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
+
+import { InsightBarRow } from './InsightBarRow';
 
 interface InsightCardProps {
   description: InsightDescription;

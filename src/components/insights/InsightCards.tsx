@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 
-import { InsightCard } from './InsightCard';
 import { type Insights, MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
 import { useInsights } from '../../hooks/useInsights';
 import { getText } from '../../locales';
 import { describeInsights } from '../../locales/describeInsights';
 import { ProgressBar } from '../ui/ProgressBar';
 import { QueryContent } from '../ui/QueryContent';
+
+import { InsightCard } from './InsightCard';
 
 export function InsightCards(): ReactElement {
   const insightsQuery = useInsights();

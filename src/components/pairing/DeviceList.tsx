@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { DeviceRow } from './DeviceRow';
 import { getText } from '../../locales';
 import type { DiscoveredDevice } from '../../ports/DeviceLink';
 import type { PairingStep } from '../../stores/pairingStore';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+
+import { DeviceRow } from './DeviceRow';
 
 interface DeviceListProps {
   devices: readonly DiscoveredDevice[];

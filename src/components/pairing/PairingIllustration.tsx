@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { WearableShape } from './WearableShape';
 import { useTheme } from '../../contexts/ThemeContext';
+
+import { WearableShape } from './WearableShape';
 
 /** A phone beside the device, for an `IllustratedCard`. */
 export function PairingIllustration(): ReactElement {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { getText } from '../../locales';
+
 import { AndroidPermissionNote } from './AndroidPermissionNote';
 import { IllustratedCard } from './IllustratedCard';
 import { NumberedStepsCard } from './NumberedStepsCard';
 import { PairingIllustration } from './PairingIllustration';
-import { getText } from '../../locales';
 
 /** Explains the system's permission prompt, and stays until the scan has found a unit. */
 export function PairingIntro({ isScanning }: { isScanning: boolean }): ReactElement {

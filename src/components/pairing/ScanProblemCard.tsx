@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AndroidPermissionNote } from './AndroidPermissionNote';
-import { ErrorCodeText } from './ErrorCodeText';
 import { getText } from '../../locales';
 import type { ScanProblem } from '../../stores/pairingStore';
 import type { IconName } from '../ui/Icon';
 import { MessageCard } from '../ui/MessageCard';
+
+import { AndroidPermissionNote } from './AndroidPermissionNote';
+import { ErrorCodeText } from './ErrorCodeText';
 
 const PROBLEM_ICONS: Record<ScanProblem, IconName> = {
   unauthorized: 'lock',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { UnpairSheet } from './UnpairSheet';
 import { useAppServices } from '../../contexts/ServicesContext';
 import { getLocalDate } from '../../domain/localDate';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -13,6 +12,8 @@ import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { ListRow } from '../ui/ListRow';
 import { StatusBadge } from '../ui/StatusBadge';
+
+import { UnpairSheet } from './UnpairSheet';
 
 /** `hasTherapyLinks` needs the routes that exist only once the set-up is complete. */
 export function DeviceCard({ hasTherapyLinks }: { hasTherapyLinks: boolean }): ReactElement | null {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatSleepComparison, getDimensionLabel } from './formatSleep';
 import { addDays } from '../../domain/localDate';
 import type { UsualSleep } from '../../domain/usualSleep';
 import { useToday } from '../../hooks/useClockValue';
@@ -19,6 +18,8 @@ import { Icon } from '../ui/Icon';
 import { LinkCard } from '../ui/LinkCard';
 import { QueryContent } from '../ui/QueryContent';
 import { Touchable } from '../ui/Touchable';
+
+import { formatSleepComparison, getDimensionLabel } from './formatSleep';
 
 const ROW_DIMENSIONS: readonly SleepDimension[] = ['efficiencyPct', 'awakenings'];
 

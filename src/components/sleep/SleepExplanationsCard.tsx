@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ICON_BY_DIMENSION } from './dimensionIcons';
-import { getDimensionLabel } from './formatSleep';
 import { MIN_USUAL_NIGHT_COUNT, USUAL_NIGHT_COUNT } from '../../domain/usualSleep';
 import { getText } from '../../locales';
 import { SLEEP_DIMENSIONS } from '../../schemas/sleepNight';
@@ -10,6 +8,9 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+
+import { ICON_BY_DIMENSION } from './dimensionIcons';
+import { getDimensionLabel } from './formatSleep';
 
 export function SleepExplanationsCard({ hasUsualSleep }: { hasUsualSleep: boolean }): ReactElement {
   return (

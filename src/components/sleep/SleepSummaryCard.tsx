@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatSleepComparison, getDimensionLabel } from './formatSleep';
 import { clampNumber } from '../../domain/numbers';
 import type { UsualSleep } from '../../domain/usualSleep';
 import { getText } from '../../locales';
@@ -11,6 +10,8 @@ import { TYPE_SCALE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressRing } from '../ui/ProgressRing';
+
+import { formatSleepComparison, getDimensionLabel } from './formatSleep';
 
 const RING_SIZE = 120;
 const MIN_TEXT_WIDTH = 150;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { ICON_BY_DIMENSION } from './dimensionIcons';
-import { getDimensionLabel } from './formatSleep';
 import type { UsualSleep } from '../../domain/usualSleep';
 import { getText } from '../../locales';
 import { formatMetricValue } from '../../locales/formatMetric';
 import { SLEEP_DIMENSIONS, type SleepNight } from '../../schemas/sleepNight';
 import { StatGrid, StatTile } from '../ui/StatTile';
+
+import { ICON_BY_DIMENSION } from './dimensionIcons';
+import { getDimensionLabel } from './formatSleep';
 
 /** `SleepSummaryCard` shows the other two. */
 const TILE_DIMENSIONS = SLEEP_DIMENSIONS.filter(

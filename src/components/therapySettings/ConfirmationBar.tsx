@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
@@ -11,6 +10,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconCircle } from '../ui/IconCircle';
 import { TONE_COLORS } from '../ui/tones';
+
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const APPEARANCES = {
   confirmed: { icon: 'check', tone: 'success' },

@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ProgramEditorProps } from './ProgramCard';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import type { NightWindow } from '../../domain/nightWindow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getText } from '../../locales';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { TimeSheet } from '../ui/TimeSheet';
+
+import type { ProgramEditorProps } from './ProgramCard';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function NightWindowRow({ program, onEdit }: ProgramEditorProps): ReactElement {
   const { formatTimeHHmm } = useTimeFormat();

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
 import { getText } from '../../locales';
@@ -10,6 +9,8 @@ import { selectDeviceProgram } from '../../stores/deviceStore';
 import type { SettingsEdit } from '../../stores/settingsEditStore';
 import { Card } from '../ui/Card';
 import { StatusBadge } from '../ui/StatusBadge';
+
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface ProgramEditorProps {
   program: TherapyProgram;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ProgramCard, type ProgramEditorProps } from './ProgramCard';
 import { getText } from '../../locales';
 import {
   MAX_GAP_MINUTES,
@@ -11,6 +10,8 @@ import {
 import { AppText } from '../ui/AppText';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stepper } from '../ui/Stepper';
+
+import { ProgramCard, type ProgramEditorProps } from './ProgramCard';
 
 const GAP_STEP_MINUTES = 5;
 

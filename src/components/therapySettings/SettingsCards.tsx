@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 
+import { useSettingsEditor } from '../../hooks/useTherapySettings';
+import type { EditableSettings } from '../../stores/settingsEditStore';
+
 import { DayPreviewCard } from './DayPreviewCard';
 import { DayPreviewTiles } from './DayPreviewTiles';
 import { PatternCard } from './PatternCard';
 import { SessionTimingCard } from './SessionTimingCard';
 import { SleepModeCard } from './SleepModeCard';
 import { WeatherAdjustmentCard } from './WeatherAdjustmentCard';
-import { useSettingsEditor } from '../../hooks/useTherapySettings';
-import type { EditableSettings } from '../../stores/settingsEditStore';
 
 /** Memoized, so that an edit renders the cards on its tap and not again when it is stored. */
 export const SettingsCards = memo(function SettingsCards({

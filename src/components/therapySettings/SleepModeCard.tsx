@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { NightWindowRow } from './NightWindowRow';
-import { ProgramCard, type ProgramEditorProps } from './ProgramCard';
 import { getText } from '../../locales';
 import { therapyProgramSchema } from '../../schemas/therapySettings';
 import { RadioRow } from '../ui/RadioRow';
+
+import { NightWindowRow } from './NightWindowRow';
+import { ProgramCard, type ProgramEditorProps } from './ProgramCard';
 
 export function SleepModeCard({ program, onEdit }: ProgramEditorProps): ReactElement {
   const label = getText('therapySettings.sleepMode.label');

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PeriodChart } from './PeriodChart';
 import { useUserServices } from '../../contexts/ServicesContext';
 import type { DurationChange } from '../../domain/durationChange';
 import {
@@ -22,6 +21,8 @@ import { Card } from '../ui/Card';
 import { EmptyCard } from '../ui/EmptyCard';
 import { Icon, type IconName } from '../ui/Icon';
 import { QueryContent } from '../ui/QueryContent';
+
+import { PeriodChart } from './PeriodChart';
 
 const ICON_BY_METRIC = { therapyMinutes: 'zap', totalSleepMin: 'moon' } as const;
 

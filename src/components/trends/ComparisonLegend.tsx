@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { formatComparisonValue, formatLabeledComparison } from './formatComparisonValue';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { MetricTrend } from '../../hooks/useTrends';
 import { getText } from '../../locales';
@@ -10,6 +9,8 @@ import { getMetricLabel } from '../../locales/formatMetric';
 import { COMPARISON_DASH, LINE_WIDTH } from '../charts/PlotPage';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
+
+import { formatComparisonValue, formatLabeledComparison } from './formatComparisonValue';
 
 interface ComparisonLegendProps {
   comparison: MetricTrend;

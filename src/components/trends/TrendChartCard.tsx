@@ -1,12 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ComparisonLegend } from './ComparisonLegend';
-import { ComparisonSheet } from './ComparisonSheet';
-import { MetricTitle } from './MetricTitle';
-import { PointReadout } from './PointReadout';
-import { ScoreScaleNote } from './ScoreScaleNote';
-import { SummaryTiles } from './SummaryTiles';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
 import { getText } from '../../locales';
@@ -16,6 +10,13 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+
+import { ComparisonLegend } from './ComparisonLegend';
+import { ComparisonSheet } from './ComparisonSheet';
+import { MetricTitle } from './MetricTitle';
+import { PointReadout } from './PointReadout';
+import { ScoreScaleNote } from './ScoreScaleNote';
+import { SummaryTiles } from './SummaryTiles';
 
 interface TrendChartCardProps {
   trends: Trends;

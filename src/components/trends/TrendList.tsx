@@ -2,15 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { MetricTitle } from './MetricTitle';
-import { ScoreScaleNote } from './ScoreScaleNote';
-import { TrendListRow } from './TrendListRow';
 import { buildTrendListItems, type TrendListItem } from '../../domain/trendListItems';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
 import { formatDate } from '../../locales/format';
 import { RADII, SCREEN_MARGIN } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+
+import { MetricTitle } from './MetricTitle';
+import { ScoreScaleNote } from './ScoreScaleNote';
+import { TrendListRow } from './TrendListRow';
 
 /** Items above the selected row when the list opens, enough to show the rest of its week. */
 const LEADING_ITEM_COUNT = 4;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatLabeledComparison } from './formatComparisonValue';
 import type { TrendPoint } from '../../domain/trendSeries';
 import type { Trends } from '../../hooks/useTrends';
 import {
@@ -13,6 +12,8 @@ import {
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+
+import { formatLabeledComparison } from './formatComparisonValue';
 
 interface TrendListRowProps {
   trends: Trends;

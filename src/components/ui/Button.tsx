@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+import type { ColorName } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useTheme } from '../../contexts/ThemeContext';
-import type { ColorName } from '../../theme/tokens';
 
 export const BUTTON_VARIANTS = {
   primary: { backgroundClass: 'bg-primary', color: 'onPrimary' },

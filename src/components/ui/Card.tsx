@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
 import { CARD_SHADOW } from '../../theme/tokens';
+
+import { AppText } from './AppText';
 
 interface CardProps {
   /** Shown in capitals at the top. */

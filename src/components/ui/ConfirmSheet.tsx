@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { getText } from '../../locales';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { getText } from '../../locales';
 
 interface ConfirmSheetProps {
   title: string;

@@ -2,10 +2,6 @@ import { range } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-import { Sheet } from './Sheet';
-import { Touchable } from './Touchable';
 import {
   fromDayNumber,
   getMonthStart,
@@ -17,6 +13,11 @@ import { getText } from '../../locales';
 import { formatDate } from '../../locales/format';
 import type { DateRange, LocalDate } from '../../schemas/primitives';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
 
 const GRID_MARGIN = 12;
 

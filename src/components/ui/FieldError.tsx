@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);

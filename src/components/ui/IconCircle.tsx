@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_COLORS } from './tones';
-import { useTheme } from '../../contexts/ThemeContext';
 
 interface IconCircleProps {
   icon: IconName;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CARD_SHADOW } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { BrandGradient } from './BrandGradient';
 import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
-import { CARD_SHADOW } from '../../theme/tokens';
 
 interface LinkCardProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from './Card';
 import { getText } from '../../locales';
+
+import { Card } from './Card';
 
 /** A static skeleton in the place of a card whose data is being read. */
 export function LoadingCard({ bodyHeight = 48 }: { bodyHeight?: number }): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { type Tone, TONE_COLORS } from './tones';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getText } from '../../locales';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type Tone, TONE_COLORS } from './tones';
 
 interface NoticeProps {
   tone: Exclude<Tone, 'onDark'>;

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { getText } from '../../locales';
+
 import { Button } from './Button';
 import { LoadingCard } from './LoadingCard';
 import { MessageCard } from './MessageCard';
-import { getText } from '../../locales';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;

@@ -8,8 +8,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { RADII, SCREEN_MARGIN } from '../../theme/tokens';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Room under a focused field for its error message and the button that follows it. */
 const FOCUSED_FIELD_CLEARANCE = 96;

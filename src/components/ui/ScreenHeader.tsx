@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getText } from '../../locales';
+
 import { AppText } from './AppText';
 import { BrandGradient } from './BrandGradient';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { getText } from '../../locales';
 
 const NARROW_WINDOW_WIDTH = 360;
 

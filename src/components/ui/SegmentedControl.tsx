@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CARD_SHADOW } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-import { CARD_SHADOW } from '../../theme/tokens';
 
 interface SegmentedControlProps<Value> {
   label: string;

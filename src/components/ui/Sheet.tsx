@@ -5,11 +5,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getText } from '../../locales';
+import { SCREEN_MARGIN } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ThemeScope } from './ThemeScope';
-import { getText } from '../../locales';
-import { SCREEN_MARGIN } from '../../theme/tokens';
 
 interface SheetProps {
   title: string;

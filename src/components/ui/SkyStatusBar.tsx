@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FocusedStatusBar } from './FocusedStatusBar';
 import { LANDSCAPE_PALETTES, type LandscapeName } from '../../theme/tokens';
+
+import { FocusedStatusBar } from './FocusedStatusBar';
 
 /** Backs the status bar with the sky's colour, so that scrolled content stays clear of it. */
 export function SkyStatusBar({ landscapeName }: { landscapeName: LandscapeName }): ReactElement {

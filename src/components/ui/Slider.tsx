@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { clampNumber } from '../../domain/numbers';
+import { getText } from '../../locales';
+
 import { playSelectionHaptic } from './haptics';
 import { IconButton } from './IconButton';
 import { SliderTrack } from './SliderTrack';
-import { clampNumber } from '../../domain/numbers';
-import { getText } from '../../locales';
 
 interface SliderProps {
   label: string;

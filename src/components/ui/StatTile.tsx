@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { CARD_SHADOW } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { CARD_SHADOW } from '../../theme/tokens';
 
 const MIN_TILE_WIDTH = 136;
 

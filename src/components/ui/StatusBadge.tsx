@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '../../contexts/ThemeContext';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONE_COLORS } from './tones';
-import { useTheme } from '../../contexts/ThemeContext';
 
 interface StatusBadgeProps {
   icon: IconName;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getText } from '../../locales';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { getText } from '../../locales';
 
 interface StepperProps {
   label: string;

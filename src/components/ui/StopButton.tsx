@@ -1,9 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import { Button } from './Button';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getText } from '../../locales';
+
+import { Button } from './Button';
 
 /** A press this soon after another is the second tap of a double tap. */
 export const DOUBLE_TAP_MS = 500;

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { FieldError } from './FieldError';
 import { useTheme } from '../../contexts/ThemeContext';
 import { TYPE_SCALE } from '../../theme/tokens';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { useAppServices } from '../../contexts/ServicesContext';
+import { parseTimeHHmm, toTimeHHmm, wrapMinuteOfDay } from '../../domain/timeOfDay';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/timeUnits';
+import { getText } from '../../locales';
+import { formatTimeOfDay } from '../../locales/format';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { Stepper } from './Stepper';
-import { useAppServices } from '../../contexts/ServicesContext';
-import { parseTimeHHmm, toTimeHHmm, wrapMinuteOfDay } from '../../domain/timeOfDay';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/timeUnits';
-import { getText } from '../../locales';
-import { formatTimeOfDay } from '../../locales/format';
 
 const MINUTE_STEP = 15;
 const NOON_MINUTE = MINUTES_PER_DAY / 2;

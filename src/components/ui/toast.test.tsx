@@ -1,8 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { showToast, ToastHost } from './toast';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import { runAndFlush } from '../../../test/support/renderApp';
+
+import { showToast, ToastHost } from './toast';
 
 installFakeTime();
 

@@ -3,11 +3,12 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { getText } from '../../locales';
+import { CARD_SHADOW } from '../../theme/tokens';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { getText } from '../../locales';
-import { CARD_SHADOW } from '../../theme/tokens';
 
 const SHORT_VISIBILITY_MS = 4000;
 const LONG_VISIBILITY_MS = 10_000;

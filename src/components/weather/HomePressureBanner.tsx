@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { PressureBanner } from './PressureBanner';
 import { usePressureBanner } from '../../hooks/useWeather';
+
+import { PressureBanner } from './PressureBanner';
 
 export function HomePressureBanner(): ReactElement | null {
   const banner = usePressureBanner();

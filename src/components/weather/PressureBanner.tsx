@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { describeBanner } from './describeBanner';
 import { useUserServices } from '../../contexts/ServicesContext';
 import type { PressureBannerState } from '../../domain/pressureBanner';
 import { useDeviceState } from '../../hooks/useDeviceState';
@@ -14,6 +13,8 @@ import { Button } from '../ui/Button';
 import { LinkCard } from '../ui/LinkCard';
 import { Notice } from '../ui/Notice';
 import { showSaveFailedToast } from '../ui/toast';
+
+import { describeBanner } from './describeBanner';
 
 type Offer = Extract<PressureBannerState, { targetOffset: number }>;
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PRESSURE_PLOT_HEIGHT, PressurePlot } from './PressurePlot';
 import { addDays } from '../../domain/localDate';
 import {
   buildPressureSegments,
@@ -19,6 +18,8 @@ import { RECENT_DAY_COUNT } from '../../services/weather/SnapshotReader';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { QueryContent } from '../ui/QueryContent';
+
+import { PRESSURE_PLOT_HEIGHT, PressurePlot } from './PressurePlot';
 
 const PAST_DAY_COUNT = RECENT_DAY_COUNT - 1;
 

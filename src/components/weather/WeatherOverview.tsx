@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useLatestSnapshot, usePressureBanner, useWeatherState } from '../../hooks/useWeather';
+import { LoadingCard } from '../ui/LoadingCard';
+import { QueryContent } from '../ui/QueryContent';
+
 import { FetchFailure } from './FetchFailure';
 import { PressureBanner } from './PressureBanner';
 import { PressureChartCard } from './PressureChartCard';
 import { WeatherAttribution } from './WeatherAttribution';
 import { WeatherReadings } from './WeatherReadings';
-import { useLatestSnapshot, usePressureBanner, useWeatherState } from '../../hooks/useWeather';
-import { LoadingCard } from '../ui/LoadingCard';
-import { QueryContent } from '../ui/QueryContent';
 
 const LOADING_HEIGHT = 160;
 

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Adapters } from '../../ports/Adapters';
+import type { Unsubscribe } from '../../ports/subscription';
+import type { LocalValueRepository } from '../../repositories/LocalValueRepository';
+import { runInBackground } from '../backgroundTask';
+
 import { SIGNED_OUT_STATE } from './accountContext';
 import { ActiveUserManager } from './ActiveUserManager';
 import { DeletionService } from './DeletionService';
 import { SignInService } from './SignInService';
 import { SignOutService } from './SignOutService';
-import type { Adapters } from '../../ports/Adapters';
-import type { Unsubscribe } from '../../ports/subscription';
-import type { LocalValueRepository } from '../../repositories/LocalValueRepository';
-import { runInBackground } from '../backgroundTask';
 
 /** Creates the account's services and routes sign-in, network and lifecycle events to them. */
 export class AccountService {

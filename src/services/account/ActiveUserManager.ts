@@ -1,16 +1,17 @@
 import { Mutex } from 'async-mutex';
 
+import type { AuthUser } from '../../ports/AuthClient';
+import { hasQueuedChanges, removeUserData } from '../../repositories/userData';
+import { runInBackground } from '../backgroundTask';
+import { IS_CORE_RESTORED_VALUE } from '../sync/syncValues';
+import { UserServices } from '../UserServices';
+
 import { type AccountContext, type AccountState, SIGNED_OUT_STATE } from './accountContext';
 import {
   PENDING_CLEANUP_VALUE,
   PENDING_DELETION_UID_VALUE,
   SIGNED_IN_USER_VALUE,
 } from './accountValues';
-import type { AuthUser } from '../../ports/AuthClient';
-import { hasQueuedChanges, removeUserData } from '../../repositories/userData';
-import { runInBackground } from '../backgroundTask';
-import { IS_CORE_RESTORED_VALUE } from '../sync/syncValues';
-import { UserServices } from '../UserServices';
 
 /** Starts and ends the services and local data of the one user who is signed in on this phone. */
 export class ActiveUserManager {

@@ -1,10 +1,11 @@
+import { AuthError, toAuthError } from '../../ports/AuthClient';
+import type { UserServices } from '../UserServices';
+
 import type { AccountContext, PendingDeletion } from './accountContext';
 import { PENDING_DELETION_UID_VALUE } from './accountValues';
 import type { ActiveUserManager } from './ActiveUserManager';
 import type { SignInService } from './SignInService';
 import { stopPairedDevice } from './stopPairedDevice';
-import { AuthError, toAuthError } from '../../ports/AuthClient';
-import type { UserServices } from '../UserServices';
 
 /** Deletes the account. Local data is removed only after the server confirms that it is gone. */
 export class DeletionService {

@@ -1,9 +1,10 @@
 import pTimeout from 'p-timeout';
 
-import type { AccountContext } from './accountContext';
-import type { ActiveUserManager } from './ActiveUserManager';
 import { AuthError, type AuthUser } from '../../ports/AuthClient';
 import type { Credentials } from '../../schemas/credentials';
+
+import type { AccountContext } from './accountContext';
+import type { ActiveUserManager } from './ActiveUserManager';
 
 const AUTH_TIMEOUT_MS = 15_000;
 

@@ -1,4 +1,3 @@
-import { CheckInService } from './CheckInService';
 import { FakePhone } from '../../../test/fakes/FakePhone';
 import { buildSeverityEntry, TEST_UID } from '../../../test/support/builders';
 import { installFakeTime, setTime } from '../../../test/support/fakeTime';
@@ -7,6 +6,8 @@ import type { CheckInFormValues } from '../../schemas/checkInForm';
 import { getToday } from '../currentTime';
 import { SyncService } from '../sync/SyncService';
 import { createUserContext } from '../userContext';
+
+import { CheckInService } from './CheckInService';
 
 installFakeTime();
 

@@ -1,4 +1,3 @@
-import { CheckInDraftService } from './CheckInDraftService';
 import { computeSeverityTotal } from '../../domain/checkIn';
 import { getSeverityEntryId, getTriggerTagId } from '../../domain/recordIds';
 import { findTagLabel, listOfferedTagLabels, mergeTagLabels } from '../../domain/tagList';
@@ -8,6 +7,8 @@ import { SCORE_NAMES, type SeverityEntry } from '../../schemas/severityEntry';
 import { normalizeTagLabel } from '../../schemas/triggerTag';
 import { getToday } from '../currentTime';
 import type { UserContext } from '../userContext';
+
+import { CheckInDraftService } from './CheckInDraftService';
 
 export class CheckInService {
   readonly drafts: CheckInDraftService;

@@ -1,10 +1,11 @@
-import { ReminderService } from './ReminderService';
 import { FakePhone } from '../../../test/fakes/FakePhone';
 import { buildDevice, buildSeverityEntry, TEST_UID } from '../../../test/support/builders';
 import { installFakeTime, setTime } from '../../../test/support/fakeTime';
 import { seedPairedUser } from '../../../test/support/seedPhone';
 import { ProfileService } from '../ProfileService';
 import { createUserContext } from '../userContext';
+
+import { ReminderService } from './ReminderService';
 
 installFakeTime();
 

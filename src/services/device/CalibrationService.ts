@@ -6,6 +6,7 @@ import {
   createCalibrationStore,
 } from '../../stores/calibrationStore';
 import { runInBackground } from '../backgroundTask';
+
 import type { CommandSender } from './CommandQueue';
 import type { DeviceContext } from './deviceContext';
 import type { IntensityService } from './IntensityService';

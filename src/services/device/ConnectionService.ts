@@ -4,6 +4,7 @@ import type { Device } from '../../schemas/device';
 import type { BluetoothState, DeviceStatus } from '../../schemas/deviceProtocol';
 import { selectIsConnected } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
+
 import { connectBySerial } from './connectBySerial';
 import type { DeviceContext } from './deviceContext';
 import { getBluetoothIdValue } from './deviceValues';

@@ -5,6 +5,7 @@ import type { DeviceStatus } from '../../schemas/deviceProtocol';
 import { createDeviceStore } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
 import type { UserContext } from '../userContext';
+
 import { CalibrationService } from './CalibrationService';
 import { CommandQueue } from './CommandQueue';
 import { ConnectionService } from './ConnectionService';

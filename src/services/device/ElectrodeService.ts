@@ -3,6 +3,7 @@ import { getHistoryRange } from '../../domain/historyRange';
 import { addDays, getLocalDate } from '../../domain/localDate';
 import type { Device } from '../../schemas/device';
 import { getToday } from '../currentTime';
+
 import type { DeviceContext } from './deviceContext';
 
 type ElectrodeCounters = Pick<Device, 'electrodeInstalledAt' | 'electrodeUsedMinutes'>;

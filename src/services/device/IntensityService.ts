@@ -12,6 +12,7 @@ import {
   selectIsProgramPending,
 } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
+
 import type { CommandSender, QueuedOutcome } from './CommandQueue';
 import type { ConnectionService } from './ConnectionService';
 import type { DeviceContext } from './deviceContext';

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import { DeviceLinkError, type LogPage } from '../../ports/DeviceLink';
 import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
+
 import type { DeviceContext } from './deviceContext';
 import { getLastDownloadValue, getLogCursorValue } from './deviceValues';
 import type { ElectrodeService } from './ElectrodeService';

@@ -5,6 +5,7 @@ import type { PairedDevice } from '../../domain/deviceState';
 import { ListenerSet } from '../../ports/subscription';
 import type { DeviceState, DeviceStore } from '../../stores/deviceStore';
 import type { UserContext } from '../userContext';
+
 import { getConfirmedProgramValue, getLastDownloadValue, getStatusValue } from './deviceValues';
 import { readPairedDevice } from './pairedDevice';
 

@@ -1,11 +1,12 @@
-import type { DeviceContext } from './deviceContext';
-import { getBluetoothIdValue, getStatusValue } from './deviceValues';
-import type { SessionRecorder } from './SessionRecorder';
-import type { TherapyService } from './TherapyService';
 import { getDeviceId } from '../../domain/recordIds';
 import { buildDefaultTherapySettings } from '../../domain/therapyDefaults';
 import { DeviceLinkError, LINK_ERROR_CODES } from '../../ports/DeviceLink';
 import type { DeviceIdentity, DeviceStatus } from '../../schemas/deviceProtocol';
+
+import type { DeviceContext } from './deviceContext';
+import { getBluetoothIdValue, getStatusValue } from './deviceValues';
+import type { SessionRecorder } from './SessionRecorder';
+import type { TherapyService } from './TherapyService';
 
 export class PairingService {
   constructor(

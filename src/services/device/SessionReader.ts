@@ -1,7 +1,8 @@
-import type { DeviceContext } from './deviceContext';
 import { getElapsedMinutes, omitSupersededSessions } from '../../domain/provisionalSession';
 import type { DateRange } from '../../schemas/primitives';
 import type { TherapySession } from '../../schemas/therapySession';
+
+import type { DeviceContext } from './deviceContext';
 
 /** The one query for sessions, so that none is counted twice. */
 export class SessionReader {

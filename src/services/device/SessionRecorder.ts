@@ -1,7 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import type { DeviceContext } from './deviceContext';
-import { PROVISIONAL_SESSIONS_VALUE } from './deviceValues';
 import { addDays, getLocalDate } from '../../domain/localDate';
 import {
   closeSession,
@@ -13,6 +11,9 @@ import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import { type LocalDate, MIN_LEVEL } from '../../schemas/primitives';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import type { TherapySession } from '../../schemas/therapySession';
+
+import type { DeviceContext } from './deviceContext';
+import { PROVISIONAL_SESSIONS_VALUE } from './deviceValues';
 
 const LONG_SESSION_MINUTES = 60;
 

@@ -7,6 +7,7 @@ import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { selectLiveStatus } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
 import { getCurrentMinuteOfDay } from '../currentTime';
+
 import type { QueuedOutcome } from './CommandQueue';
 import type { ConnectionService } from './ConnectionService';
 import type { DeviceContext } from './deviceContext';

@@ -1,5 +1,3 @@
-import type { DeviceContext } from './deviceContext';
-import { getConfirmedProgramValue } from './deviceValues';
 import { clampNumber } from '../../domain/numbers';
 import { isProgramPending, isSameProgram } from '../../domain/therapyProgram';
 import {
@@ -13,6 +11,9 @@ import { selectIsConnected } from '../../stores/deviceStore';
 import { createSettingsEditStore, type SettingsEdit } from '../../stores/settingsEditStore';
 import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
+
+import type { DeviceContext } from './deviceContext';
+import { getConfirmedProgramValue } from './deviceValues';
 
 /** Saves edits of the Therapy settings screen, and writes them and the time to the device. */
 export class TherapySettingsService {

@@ -1,5 +1,6 @@
 import type { DeviceStore } from '../../stores/deviceStore';
 import type { UserContext } from '../userContext';
+
 import type { CommandQueue } from './CommandQueue';
 import type { PairedDeviceTracker } from './PairedDeviceTracker';
 

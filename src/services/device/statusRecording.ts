@@ -2,6 +2,7 @@ import { isSameStatus, toStatusSnapshot } from '../../domain/statusSnapshot';
 import type { DeviceStatus } from '../../schemas/deviceProtocol';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { runInBackground } from '../backgroundTask';
+
 import type { DeviceContext } from './deviceContext';
 import { getStatusValue } from './deviceValues';
 

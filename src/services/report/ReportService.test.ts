@@ -1,6 +1,5 @@
 import { range } from 'd3-array';
 
-import type { ReportOptions } from './ReportService';
 import { FakePhone } from '../../../test/fakes/FakePhone';
 import {
   buildSeverityEntry,
@@ -14,6 +13,8 @@ import { addDays } from '../../domain/localDate';
 import type { SeverityEntry } from '../../schemas/severityEntry';
 import type { SettingsEdit } from '../../stores/settingsEditStore';
 import { UserServices } from '../UserServices';
+
+import type { ReportOptions } from './ReportService';
 
 installFakeTime();
 

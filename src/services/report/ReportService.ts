@@ -1,5 +1,3 @@
-import { renderReport } from './renderReport';
-import { type RangeData, REPORT_SECTIONS, type ReportSection } from './reportData';
 import { METRIC_IDS, METRICS } from '../../domain/metrics';
 import { getReportPeriod, type ReportMonthCount } from '../../domain/reportPeriod';
 import { summarizeTherapyUse } from '../../domain/therapyUse';
@@ -11,6 +9,9 @@ import type { DeviceServices } from '../device/DeviceServices';
 import type { HistoryService } from '../history/HistoryService';
 import type { InsightService } from '../insights/InsightService';
 import type { UserContext } from '../userContext';
+
+import { renderReport } from './renderReport';
+import { type RangeData, REPORT_SECTIONS, type ReportSection } from './reportData';
 
 const REPORT_METRIC_IDS = METRIC_IDS.filter((metricId) => METRICS[metricId].group !== 'weather');
 

@@ -1,15 +1,16 @@
 import Mustache from 'mustache';
 
-import { REPORT_SECTIONS, type ReportData } from './reportData';
-import { buildSectionView } from './reportSections';
-import { buildSettingsView } from './reportSettings';
-import { REPORT_TEMPLATE } from './reportTemplate';
 import { type Insights, MIN_INSIGHT_ENTRY_COUNT } from '../../domain/insights';
 import { getText } from '../../locales';
 import { describeInsights, type InsightDescription } from '../../locales/describeInsights';
 import { formatDate } from '../../locales/format';
 import { formatMetricValue } from '../../locales/formatMetric';
 import { formatReportRange } from '../../locales/formatTrend';
+
+import { REPORT_SECTIONS, type ReportData } from './reportData';
+import { buildSectionView } from './reportSections';
+import { buildSettingsView } from './reportSettings';
+import { REPORT_TEMPLATE } from './reportTemplate';
 
 const LABEL_NAMES = [
   'title',

@@ -1,6 +1,7 @@
-import { buildChartView } from './reportChart';
 import { addDays } from '../../domain/localDate';
 import type { MetricId } from '../../domain/metrics';
+
+import { buildChartView } from './reportChart';
 
 function buildChart(
   metricId: MetricId,

@@ -1,6 +1,3 @@
-import { buildChartView, type ChartView } from './reportChart';
-import type { RangeData, ReportData, ReportSection } from './reportData';
-import { TABLE_ROW_HEIGHT } from './reportStyles';
 import { listMetricIds, type MetricId, METRICS } from '../../domain/metrics';
 import {
   buildRangeSeries,
@@ -11,6 +8,10 @@ import {
 import { getText } from '../../locales';
 import { formatNumber } from '../../locales/format';
 import { formatMetricValue, getMetricLabel } from '../../locales/formatMetric';
+
+import { buildChartView, type ChartView } from './reportChart';
+import type { RangeData, ReportData, ReportSection } from './reportData';
+import { TABLE_ROW_HEIGHT } from './reportStyles';
 
 const THERAPY_USE_FIELDS = ['meanLevel', 'sessionCount', 'treatedDayCount'] as const;
 

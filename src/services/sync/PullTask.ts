@@ -1,4 +1,5 @@
 import { CoalescingTask } from '../CoalescingTask';
+
 import { saveBackupTime } from './backupTime';
 import { pullChanges } from './pullChanges';
 import { RetryTimer } from './RetryTimer';

@@ -1,4 +1,5 @@
 import { CoalescingTask } from '../CoalescingTask';
+
 import { saveBackupTime } from './backupTime';
 import { pushChanges, type PushResult } from './pushChanges';
 import { RetryTimer } from './RetryTimer';

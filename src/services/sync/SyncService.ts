@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { SyncRepository } from '../../repositories/SyncRepository';
 import { createSyncStore } from '../../stores/syncStore';
 import type { UserContext } from '../userContext';
+
 import { PullTask } from './PullTask';
 import { PushTask } from './PushTask';
 import { RequestRunner } from './RequestRunner';

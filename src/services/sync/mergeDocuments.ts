@@ -1,5 +1,6 @@
-import type { SyncContext } from './syncContext';
 import { type RecordByTable, SCHEMA_BY_TABLE, type TableName } from '../../schemas/tables';
+
+import type { SyncContext } from './syncContext';
 
 /** Merges the valid `documents` and resolves to them. The others are skipped and reported. */
 export async function mergeDocuments<T extends TableName>(

@@ -1,14 +1,15 @@
 import { sum } from 'd3-array';
 
-import { mergeDocuments } from './mergeDocuments';
-import type { SyncContext } from './syncContext';
-import { IS_CORE_RESTORED_VALUE, IS_HISTORY_PENDING_VALUE } from './syncValues';
-import { waitForAll } from './waitForAll';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { PagePosition, PageQuery } from '../../ports/CloudStore';
 import { isHistoryTable } from '../../repositories/partitions';
 import type { CursorByTable } from '../../repositories/PullCursors';
 import { TABLE_NAMES, type TableName } from '../../schemas/tables';
+
+import { mergeDocuments } from './mergeDocuments';
+import type { SyncContext } from './syncContext';
+import { IS_CORE_RESTORED_VALUE, IS_HISTORY_PENDING_VALUE } from './syncValues';
+import { waitForAll } from './waitForAll';
 
 const PAGE_SIZE = 1000;
 const PAGE_TIMEOUT_MS = MS_PER_MINUTE;

@@ -1,9 +1,10 @@
+import type { PendingChange, PushOutcome } from '../../repositories/SyncRepository';
+import type { SyncFailure } from '../../schemas/syncQueueItem';
+
 import { sendChange } from './sendChange';
 import type { SyncContext } from './syncContext';
 import { handleSyncError } from './syncFailure';
 import { waitForAll } from './waitForAll';
-import type { PendingChange, PushOutcome } from '../../repositories/SyncRepository';
-import type { SyncFailure } from '../../schemas/syncQueueItem';
 
 const WORKER_COUNT = 20;
 const OUTCOME_BATCH_SIZE = 200;

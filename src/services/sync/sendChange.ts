@@ -1,10 +1,11 @@
-import { mergeDocuments } from './mergeDocuments';
-import type { SyncContext } from './syncContext';
-import { isPermissionDenied } from './syncFailure';
 import { isDeleted } from '../../domain/conflictResolution';
 import type { PendingChange } from '../../repositories/SyncRepository';
 import { DELETABLE_TABLE_NAMES } from '../../schemas/deletion';
 import type { RecordByTable, TableName } from '../../schemas/tables';
+
+import { mergeDocuments } from './mergeDocuments';
+import type { SyncContext } from './syncContext';
+import { isPermissionDenied } from './syncFailure';
 
 /**
  * `superseded`: the cloud has a later version, which is now stored on the phone. `rejected`: the

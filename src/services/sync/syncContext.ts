@@ -1,6 +1,7 @@
 import type { SyncRepository } from '../../repositories/SyncRepository';
 import type { SyncStore } from '../../stores/syncStore';
 import type { UserContext } from '../userContext';
+
 import type { RequestRunner } from './RequestRunner';
 
 export interface SyncContext extends UserContext {

@@ -1,9 +1,10 @@
 import { TimeoutError } from 'p-timeout';
 
-import { RequestCancelledError } from './RequestRunner';
-import type { SyncContext } from './syncContext';
 import { CloudStoreError } from '../../ports/CloudStore';
 import type { SyncFailure } from '../../schemas/syncQueueItem';
+
+import { RequestCancelledError } from './RequestRunner';
+import type { SyncContext } from './syncContext';
 
 export function isPermissionDenied(error: unknown): boolean {
   return error instanceof CloudStoreError && error.code === 'permission-denied';

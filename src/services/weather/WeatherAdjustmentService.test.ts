@@ -1,4 +1,3 @@
-import { WeatherAdjustmentService } from './WeatherAdjustmentService';
 import { PRESSURE_DROP_READING } from '../../../test/fakes/FakeWeatherSource';
 import { installFakeTime } from '../../../test/support/fakeTime';
 import type { SeedOptions } from '../../../test/support/seedPhone';
@@ -9,6 +8,8 @@ import {
   startPairedDevice,
 } from '../../../test/support/startDevice';
 import { startWeatherService } from '../../../test/support/startWeather';
+
+import { WeatherAdjustmentService } from './WeatherAdjustmentService';
 
 installFakeTime();
 

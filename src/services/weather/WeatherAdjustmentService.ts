@@ -1,9 +1,10 @@
-import type { WeatherService } from './WeatherService';
 import { derivePressureBanner } from '../../domain/pressureBanner';
 import { selectIsConnected } from '../../stores/deviceStore';
 import type { QueuedOutcome } from '../device/CommandQueue';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { UserContext } from '../userContext';
+
+import type { WeatherService } from './WeatherService';
 
 /** The two intensity changes that the pressure banner offers. Call each only for a tap. */
 export class WeatherAdjustmentService {

@@ -1,11 +1,3 @@
-import { fetchReading, type ReadingResult } from './fetchReading';
-import { SnapshotReader } from './SnapshotReader';
-import {
-  BANNER_DISMISSED_AT_VALUE,
-  LAST_FETCH_VALUE,
-  USES_PHONE_LOCATION_VALUE,
-} from './weatherValues';
-import { findZipCoordinates } from './zipCoordinates';
 import { isWeatherFetchDue } from '../../domain/weatherFetchLimit';
 import { parseZipCode } from '../../domain/zipCode';
 import type { Unsubscribe } from '../../ports/subscription';
@@ -16,6 +8,15 @@ import { runInBackground } from '../backgroundTask';
 import { CoalescingTask } from '../CoalescingTask';
 import type { ProfileService } from '../ProfileService';
 import type { UserContext } from '../userContext';
+
+import { fetchReading, type ReadingResult } from './fetchReading';
+import { SnapshotReader } from './SnapshotReader';
+import {
+  BANNER_DISMISSED_AT_VALUE,
+  LAST_FETCH_VALUE,
+  USES_PHONE_LOCATION_VALUE,
+} from './weatherValues';
+import { findZipCoordinates } from './zipCoordinates';
 
 /** Holds the weather location, and fetches and stores snapshots within the hourly limit. */
 export class WeatherService {

@@ -1,10 +1,11 @@
-import { findZipCoordinates } from './zipCoordinates';
 import { type Coordinates, roundCoordinates } from '../../domain/coordinates';
 import type { Adapters } from '../../ports/Adapters';
 import type { LocationProvider } from '../../ports/LocationProvider';
 import type { WeatherSource } from '../../ports/WeatherSource';
 import type { WeatherFailure, WeatherLocation } from '../../schemas/weatherFetch';
 import type { WeatherReading } from '../../schemas/weatherSnapshot';
+
+import { findZipCoordinates } from './zipCoordinates';
 
 export type ReadingResult = { reading: WeatherReading } | { failure: WeatherFailure };
 

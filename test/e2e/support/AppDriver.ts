@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { auditScreen, captureScreen, setPhoneSize } from './screenChecks';
 import { seedAccount } from '../../../dev/demo/seedAccount';
 import { EMULATOR_SUITES } from '../../../scripts/emulatorSuites';
+
+import { auditScreen, captureScreen, setPhoneSize } from './screenChecks';
 
 const DEFAULT_TIME = '2027-01-07T09:41:00-06:00';
 
