@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
-import type { EmulatorSuite } from '../scripts/emulatorSuites';
+import { EMULATOR_SUITES } from '../scripts/emulatorSuites';
 import { NetInfoNetworkMonitor } from '../src/adapters/NetInfoNetworkMonitor';
 import { showToast } from '../src/components/ui/toast';
 import { registerApp } from '../src/registerApp';
@@ -18,7 +17,9 @@ import { createDevPanel } from './panel/DevPanel';
 
 const host = new AppHost();
 const phone = createPhoneModule(AsyncStorage);
-const emulators = Constants.expoConfig?.extra?.emulators as EmulatorSuite;
+// Not in the app config, which Metro caches for the browser across runs.
+const emulators =
+  EMULATOR_SUITES[process.env.EXPO_PUBLIC_EMULATOR_SUITE === 'test' ? 'test' : 'dev'];
 const environment = { ...phone.adapters, storage: AsyncStorage, host, emulators };
 
 const firebase = createFirebaseModule(environment);

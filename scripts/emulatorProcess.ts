@@ -26,7 +26,7 @@ export function runWithEmulators(
       stdio: 'inherit',
       env: {
         ...process.env,
-        EMULATOR_SUITE: suiteName,
+        EXPO_PUBLIC_EMULATOR_SUITE: suiteName,
         // Nothing here needs a cloud account, so neither tool looks for one.
         METADATA_SERVER_DETECTION: 'none',
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
