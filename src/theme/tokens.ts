@@ -126,7 +126,7 @@ export type FontWeightName = keyof typeof FONT_FAMILIES;
 export const TYPE_SCALE = {
   countdown: { size: 52, lineHeight: 58, tracking: -2, weight: 'black', maxScale: 1.15 },
   title: { size: 28, lineHeight: 34, tracking: -0.8, weight: 'black', maxScale: 1.3 },
-  figure: { size: 24, lineHeight: 30, tracking: -0.2, weight: 'black', maxScale: 1.5 },
+  figure: { size: 24, lineHeight: 30, tracking: -0.5, weight: 'black', maxScale: 1.5 },
   heading: { size: 18, lineHeight: 24, tracking: -0.3, weight: 'extrabold', maxScale: 2 },
   body: { size: 16, lineHeight: 22, tracking: 0, weight: 'medium', maxScale: 2 },
   secondary: { size: 15, lineHeight: 20, tracking: 0, weight: 'medium', maxScale: 2 },

@@ -140,6 +140,7 @@ export const home = {
     underOneDay: 'Less than 1 day',
     underOneDayShort: '< 1 day',
     sessionsLeft: {
+      zero: 'Not enough left for a session of %{minutes} minutes',
       one: 'About 1 session of %{minutes} minutes left',
       other: 'About %{count} sessions of %{minutes} minutes left',
     },
