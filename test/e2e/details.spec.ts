@@ -3,6 +3,7 @@ import { test } from './support/fixtures';
 test('a patient reviews last night, its day and the last 30 days', async ({ app }) => {
   await app.openWithHistory(120);
   await app.expectText(/(than|as) usual/);
+  await app.page.getByText(/(than|as) usual/).scrollIntoViewIfNeeded();
   await app.inspectScreen('details-last-night');
 
   await app.pressButton(/^Last night/i);

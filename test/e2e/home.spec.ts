@@ -87,7 +87,7 @@ test('the states that wait for the device', async ({ app }) => {
   await app.inspectScreen('home-start-unconfirmed');
 
   await app.runDevControl('Fill the log with 60 days');
-  await app.expectText(/^\d+ of \d+ records$/);
+  await app.page.getByText(/^\d+ of \d+ records$/).scrollIntoViewIfNeeded();
   await app.runDevControl('Stop answering');
   await app.inspectScreen('home-download');
 

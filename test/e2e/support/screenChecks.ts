@@ -26,6 +26,7 @@ export async function setPhoneSize(page: Page, size: keyof typeof PHONES) {
   await page.setViewportSize(PHONES[size].viewport);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONES[size].insets });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 export async function runWithDoubledType(page: Page, action: () => Promise<void>) {
@@ -53,12 +54,13 @@ export async function captureScreen(page: Page, name: string) {
   }
 
   await runInBothThemes(page, (theme) => saveScreenshot(`390-${theme}`));
+  await setPhoneSize(page, 'small');
+  await runInBothThemes(page, (theme) => saveScreenshot(`320-${theme}`));
+  await setPhoneSize(page, 'large');
   await page.setViewportSize({ width: 390, height: 1700 });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await saveScreenshot('390-tall');
   await runWithDoubledType(page, () => saveScreenshot('390-doubled-type'));
-  await setPhoneSize(page, 'small');
-  await runInBothThemes(page, (theme) => saveScreenshot(`320-${theme}`));
   await setPhoneSize(page, 'large');
 }
 
@@ -69,7 +71,6 @@ export async function auditScreen(page: Page, name: string) {
       .toEqual([]);
   });
   await setPhoneSize(page, 'small');
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
   expect.soft(await listSmallTouchTargets(page), `small touch targets on ${name}`).toEqual([]);
   await setPhoneSize(page, 'large');
 }
