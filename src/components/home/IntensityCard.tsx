@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { isLargeIncrease } from '../../domain/levelCheck';
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOffsetChange } from '../../hooks/useOffsetChange';
 import { getText } from '../../locales';
 import { formatSignedNumber } from '../../locales/format';
@@ -15,12 +16,16 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { Slider } from '../ui/Slider';
 
+/** In less width the long detail wraps, which would move the buttons between two taps. */
+const LONG_DETAIL_MIN_WIDTH = 385;
+
 export function IntensityCard(): ReactElement {
   const storedOffset = useDeviceState(({ paired }) => paired?.settings.intensityOffset ?? 0);
   const requestedOffset = useDeviceState((state) => state.requestedOffset);
   const level = useDeviceState((state) => selectLiveStatus(state)?.level ?? 0);
   const isConnected = useDeviceState(selectIsConnected);
   const isLocked = useDeviceState((state) => state.isLevelUnexpected);
+  const isNarrow = useIsNarrowLayout(LONG_DETAIL_MIN_WIDTH);
   const [previewOffset, setPreviewOffset] = useState<number | null>(null);
   const [offsetToConfirm, setOffsetToConfirm] = useState<number | null>(null);
   const { failure, setOffset } = useOffsetChange();
@@ -35,9 +40,8 @@ export function IntensityCard(): ReactElement {
 
   function getDetailText(): string {
     if (requestedOffset !== null) return getText('home.intensity.sending');
-    return level > 0 && previewOffset === null
-      ? getText('home.intensity.level', { level })
-      : getText('home.intensity.fromCalibration');
+    if (level > 0 && previewOffset === null) return getText('home.intensity.level', { level });
+    return getText(isNarrow ? 'home.intensity.ofRange' : 'home.intensity.fromCalibration');
   }
 
   return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useUserServices } from '../../contexts/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
 import { getText } from '../../locales';
 import type { TherapyProgram } from '../../schemas/therapySettings';
@@ -10,8 +11,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconCircle } from '../ui/IconCircle';
 import { TONE_COLORS } from '../ui/tones';
-
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const APPEARANCES = {
   confirmed: { icon: 'check', tone: 'success' },

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { NightWindow } from '../../domain/nightWindow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { getText } from '../../locales';
 import { AppText } from '../ui/AppText';
@@ -9,7 +10,6 @@ import { Chip } from '../ui/Chip';
 import { TimeSheet } from '../ui/TimeSheet';
 
 import type { ProgramEditorProps } from './ProgramCard';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function NightWindowRow({ program, onEdit }: ProgramEditorProps): ReactElement {
   const { formatTimeHHmm } = useTimeFormat();

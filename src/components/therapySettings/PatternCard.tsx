@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getText } from '../../locales';
 import { therapyProgramSchema } from '../../schemas/therapySettings';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 import { ProgramCard, type ProgramEditorProps } from './ProgramCard';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { Waveform } from './Waveform';
 
 export function PatternCard({ program, onEdit }: ProgramEditorProps): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDeviceState } from '../../hooks/useDeviceState';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useProgramConfirmation } from '../../hooks/useTherapySettings';
 import { getText } from '../../locales';
 import type { TherapyProgram } from '../../schemas/therapySettings';
@@ -9,8 +10,6 @@ import { selectDeviceProgram } from '../../stores/deviceStore';
 import type { SettingsEdit } from '../../stores/settingsEditStore';
 import { Card } from '../ui/Card';
 import { StatusBadge } from '../ui/StatusBadge';
-
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface ProgramEditorProps {
   program: TherapyProgram;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { getText } from '../../locales';
 
 import { AppText } from './AppText';
@@ -9,8 +10,6 @@ import { BrandGradient } from './BrandGradient';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -21,7 +20,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   return (
     <View
       className="z-10 overflow-hidden rounded-b-header bg-headerEnd"
@@ -39,7 +38,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
           />
         )}
         <View className="flex-1">
-          <AppText role="heading" variant={isWindowNarrow ? 'figure' : 'title'} color="onDark">
+          <AppText role="heading" variant={isNarrow ? 'figure' : 'title'} color="onDark">
             {title}
           </AppText>
           {subtitle !== undefined && (

@@ -113,6 +113,7 @@ export const home = {
     label: 'Intensity',
     level: 'Level %{level}',
     fromCalibration: 'from your calibration',
+    ofRange: 'of ±10',
     sending: 'Sending…',
     notConnected: 'Connect your device to change the intensity.',
     unexpectedLevel:
