@@ -15,6 +15,7 @@ test('a new user reads the disclaimer, creates an account and signs out', async 
 
   await app.pressButton(/Read the disclaimer/);
   await app.expectText('Not medical advice');
+  await app.inspectScreen('account-disclaimer');
   await app.pressButton('Back');
 
   await app.enterCredentials();
