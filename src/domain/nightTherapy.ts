@@ -7,9 +7,7 @@ import { addDays } from './localDate';
 import type { NightWindow } from './nightWindow';
 import { getSessionSpanOnDate } from './therapyMinutes';
 import { type MinuteSpan, parseTimeHHmm } from './timeOfDay';
-import { MINUTES_PER_DAY } from './timeUnits';
-
-const NOON_MINUTE = 720;
+import { MINUTES_PER_DAY, NOON_MINUTE } from './timeUnits';
 
 export interface NightTherapy {
   sessionCount: number;

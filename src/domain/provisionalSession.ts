@@ -8,7 +8,7 @@ import { MS_PER_MINUTE } from './timeUnits';
 const OVERLAP_TOLERANCE_MS = 2 * MS_PER_MINUTE;
 const COMPLETION_TOLERANCE_MS = 5000;
 
-function getPlannedEnd(session: TherapySession): number {
+export function getPlannedEnd(session: TherapySession): number {
   return session.startedAt + session.plannedMinutes * MS_PER_MINUTE;
 }
 

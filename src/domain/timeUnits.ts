@@ -4,3 +4,4 @@ export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
+export const NOON_MINUTE = MINUTES_PER_DAY / 2;

@@ -2,9 +2,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { deriveHomeState, type HomeState, isStopOffered } from '../domain/homeState';
 import { getDeadline } from '../domain/statusSnapshot';
-import { toTimeHHmm } from '../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../domain/timeUnits';
-import { getCurrentMinuteOfDay } from '../services/currentTime';
+import { getCurrentTimeHHmm } from '../services/currentTime';
 import { selectDeviceProgram } from '../stores/deviceStore';
 
 import { useClockValue, useToday } from './useClockValue';
@@ -12,7 +11,7 @@ import { useDeviceState } from './useDeviceState';
 import { useSessionsOnDate } from './useSessionsOnDate';
 
 export function useCurrentTimeHHmm(): string {
-  return useClockValue((clock) => toTimeHHmm(getCurrentMinuteOfDay(clock)));
+  return useClockValue(getCurrentTimeHHmm);
 }
 
 export function useHomeState(): { state: HomeState; canStop: boolean } {

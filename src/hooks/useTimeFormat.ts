@@ -1,8 +1,8 @@
 import { useAppServices } from '../contexts/ServicesContext';
-import { getLocalDate } from '../domain/localDate';
 import { getMinuteOfDay, parseTimeHHmm } from '../domain/timeOfDay';
 import { getText } from '../locales';
 import { formatDate, formatTimeOfDay } from '../locales/format';
+import { getDateAt } from '../services/currentTime';
 
 import { useToday } from './useClockValue';
 
@@ -31,7 +31,7 @@ export function useTimeFormat(): TimeFormat {
   }
 
   function formatRecentTime(instantMs: number): string {
-    const date = getLocalDate(instantMs, clock.getUtcOffsetMinutes(instantMs));
+    const date = getDateAt(clock, instantMs);
     const time = formatTime(instantMs);
     return date === today
       ? time

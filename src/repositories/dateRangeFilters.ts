@@ -1,4 +1,5 @@
 import { isInDateRange, toDayNumber } from '../domain/localDate';
+import { getPlannedEnd } from '../domain/provisionalSession';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../domain/timeUnits';
 import type { DateRange } from '../schemas/primitives';
 import type { HistoryTableName, RecordByTable } from '../schemas/tables';
@@ -14,7 +15,7 @@ export function createDateRangeFilters(range: DateRange): RecordFilters {
     sleepNights: (night) => isInDateRange(night.nightOf, range),
     therapySessions: (session) => {
       const offsetMs = session.utcOffsetMinutes * MS_PER_MINUTE;
-      const endedAt = session.endedAt ?? session.startedAt + session.plannedMinutes * MS_PER_MINUTE;
+      const endedAt = session.endedAt ?? getPlannedEnd(session);
       return session.startedAt + offsetMs < localEndMs && endedAt + offsetMs > localStartMs;
     },
     weatherSnapshots: (snapshot) => {

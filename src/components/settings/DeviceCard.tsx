@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppServices } from '../../contexts/ServicesContext';
-import { getLocalDate } from '../../domain/localDate';
 import { useDeviceState } from '../../hooks/useDeviceState';
 import { getText } from '../../locales';
 import { formatDate } from '../../locales/format';
+import { getDateAt } from '../../services/currentTime';
 import { selectIsConnected } from '../../stores/deviceStore';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
@@ -26,7 +26,7 @@ export function DeviceCard({ hasTherapyLinks }: { hasTherapyLinks: boolean }): R
   const { device, settings, calibration } = paired;
 
   function formatDay(instantMs: number): string {
-    const date = getLocalDate(instantMs, clock.getUtcOffsetMinutes(instantMs));
+    const date = getDateAt(clock, instantMs);
     return formatDate(date, 'monthDayYear');
   }
 

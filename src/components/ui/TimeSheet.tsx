@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useAppServices } from '../../contexts/ServicesContext';
 import { parseTimeHHmm, toTimeHHmm, wrapMinuteOfDay } from '../../domain/timeOfDay';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/timeUnits';
+import { MINUTES_PER_HOUR, NOON_MINUTE } from '../../domain/timeUnits';
 import { getText } from '../../locales';
 import { formatTimeOfDay } from '../../locales/format';
 
@@ -14,7 +14,6 @@ import { Sheet } from './Sheet';
 import { Stepper } from './Stepper';
 
 const MINUTE_STEP = 15;
-const NOON_MINUTE = MINUTES_PER_DAY / 2;
 
 interface TimeSheetProps {
   title: string;

@@ -199,14 +199,14 @@ export class IntensityService {
 
   /** Null unless the latest status reports a running session. */
   private getLevelReport(): LevelReport | null {
-    const { paired, status, confirmedProgram } = this.context.store.getState();
+    const { paired, status } = this.context.store.getState();
     if (!paired?.calibration || status?.state !== 'running') return null;
     const { level, receivedAt } = status;
     return {
       level,
       minuteOfDay: getMinuteOfDay(receivedAt, this.context.clock.getUtcOffsetMinutes(receivedAt)),
       thresholdLevel: paired.calibration.thresholdLevel,
-      programs: [paired.settings, confirmedProgram ?? paired.settings],
+      programs: [paired.settings, selectDeviceProgram(this.context.store.getState())],
     };
   }
 }

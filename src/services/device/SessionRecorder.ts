@@ -11,6 +11,7 @@ import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import { type LocalDate, MIN_LEVEL } from '../../schemas/primitives';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import type { TherapySession } from '../../schemas/therapySession';
+import { selectDeviceProgram } from '../../stores/deviceStore';
 
 import type { DeviceContext } from './deviceContext';
 import { PROVISIONAL_SESSIONS_VALUE } from './deviceValues';
@@ -112,11 +113,11 @@ export class SessionRecorder {
 
   private buildSession(status: StatusSnapshot): TherapySession | null {
     const { clock, createUuid, store } = this.context;
-    const { paired, confirmedProgram } = store.getState();
+    const { paired } = store.getState();
     if (!paired || status.endsAt === null) return null;
 
     // A session that began before the length was shortened has more time left than the program.
-    const { sessionMinutes } = confirmedProgram ?? paired.settings;
+    const { sessionMinutes } = selectDeviceProgram(store.getState());
     const remainingMinutes = Math.round((status.endsAt - status.receivedAt) / MS_PER_MINUTE);
     const plannedMinutes =
       remainingMinutes > sessionMinutes

@@ -1,12 +1,11 @@
 import type { SessionCommandName } from '../../domain/deviceState';
 import { findStartBlock, type StartBlock } from '../../domain/startBlock';
 import { isTherapyStopped } from '../../domain/statusSnapshot';
-import { toTimeHHmm } from '../../domain/timeOfDay';
 import { MS_PER_MINUTE } from '../../domain/timeUnits';
 import type { StatusSnapshot } from '../../schemas/statusSnapshot';
 import { selectLiveStatus } from '../../stores/deviceStore';
 import { runInBackground } from '../backgroundTask';
-import { getCurrentMinuteOfDay } from '../currentTime';
+import { getCurrentTimeHHmm } from '../currentTime';
 
 import type { QueuedOutcome } from './CommandQueue';
 import type { ConnectionService } from './ConnectionService';
@@ -35,7 +34,7 @@ export class TherapyService {
       liveStatus: selectLiveStatus(state),
       isCalibrated: state.paired.calibration !== null,
       program: state.paired.settings,
-      timeHHmm: toTimeHHmm(getCurrentMinuteOfDay(this.context.clock)),
+      timeHHmm: getCurrentTimeHHmm(this.context.clock),
     });
   }
 

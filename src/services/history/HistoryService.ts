@@ -1,7 +1,7 @@
 import { sort } from 'd3-array';
 
 import { averageWeatherByDate, selectLongestNights } from '../../domain/dailyValues';
-import { addDays, getLocalDate, getMonthStart } from '../../domain/localDate';
+import { addDays, getMonthStart } from '../../domain/localDate';
 import { isMetricOfTable, type MetricId } from '../../domain/metrics';
 import {
   fillUntreatedDates,
@@ -18,6 +18,7 @@ import type { TherapySession } from '../../schemas/therapySession';
 import type { WeatherSnapshot } from '../../schemas/weatherSnapshot';
 import type { DeviceState } from '../../stores/deviceStore';
 import type { SyncStore } from '../../stores/syncStore';
+import { getDateAt } from '../currentTime';
 import type { DeviceServices } from '../device/DeviceServices';
 import type { UserContext } from '../userContext';
 
@@ -113,7 +114,7 @@ export class HistoryService {
 
   private getLastDownloadDate({ lastDownloadAt }: DeviceState): LocalDate | null {
     if (lastDownloadAt === null) return null;
-    return getLocalDate(lastDownloadAt, this.context.clock.getUtcOffsetMinutes(lastDownloadAt));
+    return getDateAt(this.context.clock, lastDownloadAt);
   }
 
   private listRecords<T extends Exclude<HistoryTableName, 'therapySessions'>>(
