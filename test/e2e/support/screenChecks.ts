@@ -65,6 +65,8 @@ export async function captureScreen(page: Page, name: string) {
 }
 
 export async function auditScreen(page: Page, name: string) {
+  // react-native-web gives a modal its dialog role only when its fade-in has ended.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
   await runInBothThemes(page, async (theme) => {
     expect
       .soft(await listSeriousViolations(page), `axe violations on ${name}, ${theme}`)
